@@ -1,0 +1,13 @@
+export interface Clock {
+  now(): number;
+  /** Runs `run` once, and returns the function that cancels it. */
+  after(ms: number, run: () => void): () => void;
+}
+
+export const wallClock: Clock = {
+  now: Date.now,
+  after(ms, run) {
+    const timer = setTimeout(run, ms).unref();
+    return () => clearTimeout(timer);
+  },
+};

@@ -1,0 +1,82 @@
+import { once } from 'node:events';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import { wallClock } from '../clock';
+import { listenOnLoopback, LOOPBACK } from '../listen';
+import { errorReply } from './errors';
+import { servePage, type PageReply } from './pages';
+import { catchRejection, PayPal, type PayPalOptions } from './paypal';
+
+export interface PayPalServer {
+  paypal: PayPal;
+  url: string;
+  /** The settings that point the real server at this stand-in. */
+  settings: Record<string, string>;
+  /** Resets the connection of every call that hangs, as its caller's timeout would. */
+  dropHungCalls(): void;
+  stop(): Promise<void>;
+}
+
+function answer(
+  paypal: PayPal,
+  { method = 'GET', url = '/', headers }: IncomingMessage,
+  text: string,
+): PageReply {
+  const address = new URL(url, 'http://stand-in');
+  try {
+    const pageReply = catchRejection(() => servePage(paypal, method, address, text));
+    if (pageReply) return pageReply;
+    const body: unknown =
+      text && headers['content-type']?.includes('json') ? JSON.parse(text) : text || undefined;
+    return paypal.handle({ method, path: address.pathname, headers, body });
+  } catch (error) {
+    if (error instanceof SyntaxError) return errorReply(400, 'MALFORMED_REQUEST_JSON');
+    throw error;
+  }
+}
+
+export async function startPayPal(
+  options: Partial<PayPalOptions> & { port?: number } = {},
+): Promise<PayPalServer> {
+  const { clock = wallClock, clientId = 'stand-in-client', clientSecret = 'stand-in-secret' } = options;
+  const paypal = new PayPal({ ...options, clock, clientId, clientSecret });
+  const hung = new Set<ServerResponse>();
+
+  function send(response: ServerResponse, { status, body, headers, lost }: PageReply): void {
+    if (lost === 'reset') response.destroy();
+    else if (lost === 'hang') hung.add(response.on('close', () => hung.delete(response)));
+    else {
+      response.writeHead(status, {
+        'content-type': 'application/json',
+        'access-control-allow-origin': '*',
+        ...headers,
+      });
+      response.end(typeof body === 'string' ? body : JSON.stringify(body));
+    }
+  }
+
+  const server = createServer({ keepAliveTimeout: 120_000 }, (request, response) => {
+    let text = '';
+    request.setEncoding('utf8');
+    request.on('data', (chunk: string) => (text += chunk));
+    request.on('end', () => send(response, answer(paypal, request, text)));
+  });
+  const url = `http://${LOOPBACK}:${await listenOnLoopback(server, options.port)}`;
+  paypal.pagesUrl = options.pagesUrl ?? url;
+
+  return {
+    paypal,
+    url,
+    settings: {
+      PAYPAL_API_URL: url,
+      PAYPAL_CLIENT_ID: clientId,
+      PAYPAL_CLIENT_SECRET: clientSecret,
+      PAYPAL_SCRIPT_URL: `${paypal.pagesUrl}/sdk/js`,
+      GOOGLE_PAY_SCRIPT_URL: `${paypal.pagesUrl}/gp/p/js/pay.js`,
+    },
+    dropHungCalls: () => hung.forEach((response) => response.destroy()),
+    async stop() {
+      server.close().closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
