@@ -1,0 +1,49 @@
+import type { Fuel } from '@petrol/contract';
+import { boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { always, instant } from '../database/columns';
+
+export const users = pgTable(
+  'users',
+  {
+    id: text('id').primaryKey(),
+    /** Null once the account is deleted, like the password. The row stays for the sales that name it. */
+    email: text('email').unique(),
+    passwordHash: text('password_hash'),
+    displayName: text('display_name'),
+    biometricRequired: boolean('biometric_required').notNull().default(true),
+    defaultPaymentMethodId: text('default_payment_method_id'),
+    preferredFuel: text('preferred_fuel').$type<Fuel>().notNull().default('E10'),
+    createdAt: instant('created_at').notNull(),
+    deletionRequestedAt: instant('deletion_requested_at'),
+    eraseDueAt: instant('erase_due_at'),
+  },
+  (table) => [index('users_erase_due').on(table.eraseDueAt).where(always('erase_due_at is not null'))],
+);
+
+export const tokens = pgTable(
+  'tokens',
+  {
+    hash: text('hash').primaryKey(),
+    userId: text('user_id')
+      .notNull()
+      .references(() => users.id),
+    expiresAt: instant('expires_at').notNull(),
+  },
+  (table) => [index('tokens_user').on(table.userId)],
+);
+
+export const passwordResets = pgTable('password_resets', {
+  userId: text('user_id')
+    .primaryKey()
+    .references(() => users.id),
+  codeHash: text('code_hash').notNull(),
+  attempts: integer('attempts').notNull().default(0),
+  expiresAt: instant('expires_at').notNull(),
+});
+
+export const feedback = pgTable('feedback', {
+  id: text('id').primaryKey(),
+  userId: text('user_id').references(() => users.id),
+  text: text('text').notNull(),
+  createdAt: instant('created_at').notNull(),
+});

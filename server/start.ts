@@ -1,0 +1,75 @@
+import type { AddressInfo } from 'node:net';
+import type { DestinationStream } from 'pino';
+import { SignInTokens } from './accounts/sign-in-tokens';
+import { type Clock, systemClock } from './clock';
+import type { Context } from './context';
+import { openDatabase } from './database/open';
+import { type Api, createApi } from './http/api';
+import { healthRoute } from './http/health';
+import { createLog } from './log';
+import type { Settings } from './settings';
+
+export interface ServerOptions {
+  clock?: Clock;
+  /** Standard output unless given. */
+  logDestination?: DestinationStream;
+}
+
+export interface RunningServer {
+  /** Where it listens, which behind a proxy is not its public address. */
+  url: string;
+  /** Answers the requests under way, finishes the work in hand and closes the database. */
+  close(): Promise<void>;
+}
+
+/** Steps run in reverse order, after the last request has been answered. */
+type OnStop = (step: () => unknown) => void;
+
+/** The one place where the subjects meet. */
+async function assemble(context: Context, onStop: OnStop): Promise<Api> {
+  const tokens = await SignInTokens.open(context);
+  const api = await createApi(context, (token) => tokens.findUser(token));
+  healthRoute(api);
+
+  return api;
+}
+
+async function listen(api: Api, settings: Settings): Promise<string> {
+  const url = await api.listen({ host: settings.host, port: settings.port });
+  const { port } = api.server.address() as AddressInfo;
+  settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
+  return url;
+}
+
+export async function startServer(
+  given: Settings,
+  { clock = systemClock, logDestination }: ServerOptions = {},
+): Promise<RunningServer> {
+  const settings = { ...given };
+  const log = createLog(settings.logLevel, logDestination);
+  const steps: (() => unknown)[] = [];
+  const onStop: OnStop = (step) => void steps.unshift(step);
+
+  async function stop(): Promise<void> {
+    for (const step of steps) {
+      try {
+        await step();
+      } catch (err) {
+        log.error({ err }, 'A part did not stop cleanly');
+      }
+    }
+  }
+
+  try {
+    const database = await openDatabase(settings.database, log);
+    onStop(() => database.close());
+    const api = await assemble({ settings, clock, log, database }, onStop);
+    onStop(() => api.close());
+    const url = await listen(api, settings);
+    let stopping: Promise<void> | undefined;
+    return { url, close: () => (stopping ??= stop()) };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}
