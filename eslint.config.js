@@ -1,0 +1,72 @@
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/__mocks__/**', '**/testing/**', 'e2e/**'];
+
+/** Keeps `files` from importing the given top folders, by package name or by path. */
+function boundary(files, forbidden, ignores = []) {
+  const patterns = forbidden.map((folder) => ({
+    regex: `^(@petrol/|(\\.\\./)+)${folder}(/|$)`,
+    message: `${files} must not depend on ${folder}/.`,
+  }));
+  return { files: [files], ignores, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+const TOOLING = ['cli', 'e2e', 'bench', 'scripts'];
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.data/', '**/.expo/', 'mobile/android/', 'mobile/ios/']),
+  { linterOptions: { reportUnusedDisableDirectives: 'error' } },
+
+  { ignores: ['mobile/**'], extends: [js.configs.recommended], languageOptions: { globals: globals.node } },
+  // Plain JavaScript in these folders is served to a browser as it is.
+  {
+    files: ['{server,stand-ins}/**/*.js'],
+    languageOptions: { sourceType: 'script', globals: globals.browser },
+  },
+  { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
+  {
+    files: ['mobile/**'],
+    extends: [expo],
+    // The type checker and the bundler already follow every import, in a fraction of the time.
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/named': 'off',
+      'import/namespace': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['mobile/**/*.{js,mjs,cjs}'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  // A column builder's type is what Drizzle infers, and cannot be written out.
+  {
+    files: [...TESTS, 'server/**/{tables,columns}.ts'],
+    rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
+  },
+  // Jest's module mocks can only be built with `require`.
+  {
+    files: TESTS.map((tests) => ['mobile/**', tests]),
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+
+  boundary('contract/**', ['server', 'mobile', 'stand-ins', ...TOOLING]),
+  boundary('mobile/**', ['server', 'stand-ins', ...TOOLING]),
+  boundary('server/**', ['mobile', 'stand-ins', ...TOOLING]),
+  // A stand-in that shared the server's code would share its mistakes. Only the demo starts the server.
+  boundary('stand-ins/**', ['server', 'mobile', ...TOOLING], ['stand-ins/demo/**']),
+  boundary('stand-ins/demo/**', ['mobile', ...TOOLING]),
+);

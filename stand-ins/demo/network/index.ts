@@ -1,0 +1,3 @@
+export { pricesCsv, stationsCsv } from './csv';
+export { generateNetwork, type MadeUpStation } from './generate';
+export { TOWNS } from './places';
