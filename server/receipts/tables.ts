@@ -1,0 +1,40 @@
+import type { EmailStatus, Fuel, MethodType, PurchaseKind, Seller } from '@petrol/contract';
+import { bigint, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { always, instant } from '../database/columns';
+
+export const receipts = pgTable(
+  'receipts',
+  {
+    /** The id of the payment that it is for. */
+    id: text('id').primaryKey(),
+    serial: bigint('serial', { mode: 'number' }).generatedAlwaysAsIdentity(),
+    /** Null once the account is deleted. */
+    userId: text('user_id'),
+    kind: text('kind').$type<PurchaseKind>().notNull(),
+    sourceId: text('source_id').notNull().unique('receipts_one_a_sale'),
+    stationId: text('station_id').notNull(),
+    stationName: text('station_name').notNull(),
+    seller: jsonb('seller').$type<Seller>().notNull(),
+    productName: text('product_name').notNull(),
+    pumpNumber: integer('pump_number'),
+    fuel: text('fuel').$type<Fuel>(),
+    millilitres: integer('millilitres'),
+    priceMills: integer('price_mills'),
+    grossCents: integer('gross_cents').notNull(),
+    vatCents: integer('vat_cents').notNull(),
+    vatRate: integer('vat_rate').notNull(),
+    methodType: text('method_type').$type<MethodType>().notNull(),
+    issuedAt: instant('issued_at').notNull(),
+    refundedAt: instant('refunded_at'),
+    emailStatus: text('email_status').$type<EmailStatus>().notNull().default('PENDING'),
+    emailDueAt: instant('email_due_at'),
+    mileageKm: integer('mileage_km'),
+    vehicle: text('vehicle'),
+    note: text('note'),
+  },
+  (table) => [
+    index('receipts_user').on(table.userId, table.issuedAt),
+    index('receipts_issued').on(table.issuedAt),
+    index('receipts_email_due').on(table.emailDueAt).where(always('email_due_at is not null')),
+  ],
+);

@@ -1,0 +1,58 @@
+import type { Fuel, Seller } from '@petrol/contract';
+import { doublePrecision, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant } from '../database/columns';
+
+export const stations = pgTable('stations', {
+  id: text('id').primaryKey(),
+  brand: text('brand').notNull(),
+  name: text('name').notNull(),
+  street: text('street').notNull(),
+  postcode: text('postcode').notNull(),
+  city: text('city').notNull(),
+  lat: doublePrecision('lat').notNull(),
+  lng: doublePrecision('lng').notNull(),
+  hours: jsonb('hours'),
+});
+
+const stationId = () =>
+  text('station_id')
+    .notNull()
+    .references(() => stations.id);
+
+export const prices = pgTable(
+  'prices',
+  {
+    stationId: stationId(),
+    fuel: text('fuel').$type<Fuel>().notNull(),
+    /** Null when the fuel is not sold. */
+    priceMills: integer('price_mills'),
+    updatedAt: instant('updated_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.stationId, table.fuel] })],
+);
+
+/** A station that takes app payment. */
+export const sites = pgTable('sites', {
+  stationId: stationId().primaryKey(),
+  seller: jsonb('seller').$type<Seller>().notNull(),
+  tillMethod: text('till_method').notNull(),
+  pumpCount: integer('pump_count'),
+});
+
+export const stationKeys = pgTable('station_keys', {
+  stationId: stationId().primaryKey(),
+  accessKey: text('access_key').notNull().unique(),
+  secretHash: text('secret_hash').notNull(),
+});
+
+export const washProgrammes = pgTable(
+  'wash_programmes',
+  {
+    id: text('id').primaryKey(),
+    stationId: stationId(),
+    name: text('name').notNull(),
+    priceCents: integer('price_cents').notNull(),
+    validityDays: integer('validity_days').notNull(),
+  },
+  (table) => [index('wash_programmes_station').on(table.stationId)],
+);
