@@ -30,7 +30,10 @@ export type SiteRequest = z.infer<typeof siteRequestSchema>;
 export const stationKeySchema = z.object({ accessKey: z.string(), secret: z.string() });
 export type StationKey = z.infer<typeof stationKeySchema>;
 
-const dayOrTimeSchema = z.union([z.iso.date(), z.iso.datetime({ offset: true })], 'A day or an ISO 8601 time');
+const dayOrTimeSchema = z.union(
+  [z.iso.date(), z.iso.datetime({ offset: true })],
+  'A day or an ISO 8601 time',
+);
 export const salesQuerySchema = z.object({
   stationId: idSchema.optional(),
   from: dayOrTimeSchema.optional(),

@@ -54,8 +54,14 @@ export const stationQuerySchema = z
     sort: stationSortSchema.default('distance'),
     limit: z.coerce.number().int().min(1).max(STATIONS_MAX_LIMIT).default(STATIONS_DEFAULT_LIMIT),
   })
-  .refine(({ lat, lng }) => lat !== undefined || lng === undefined, { path: ['lat'], error: 'Needed with lng' })
-  .refine(({ lat, lng }) => lng !== undefined || lat === undefined, { path: ['lng'], error: 'Needed with lat' });
+  .refine(({ lat, lng }) => lat !== undefined || lng === undefined, {
+    path: ['lat'],
+    error: 'Needed with lng',
+  })
+  .refine(({ lat, lng }) => lng !== undefined || lat === undefined, {
+    path: ['lng'],
+    error: 'Needed with lat',
+  });
 export type StationQuery = z.infer<typeof stationQuerySchema>;
 
 export const pumpSchema = z.object({

@@ -1,0 +1,47 @@
+import { getTableColumns, type InferSelectModel, type SQL, sql } from 'drizzle-orm';
+import { customType, type PgTable } from 'drizzle-orm/pg-core';
+
+/** A `timestamptz` that the code sees as milliseconds, like the clock's. */
+export const instant = customType<{ data: number; driverData: string }>({
+  dataType: () => 'timestamp with time zone',
+  toDriver: (ms) => new Date(ms).toISOString(),
+  fromDriver: (text) => Date.parse(text),
+});
+
+export const always = (condition: string): SQL => sql.raw(condition);
+
+export type JsonRow = Record<string, unknown>;
+
+export interface RowCodec<Value> {
+  /** For `jsonb_populate_record`. */
+  encode(value: Value): JsonRow;
+  /** From `to_json(row)`. */
+  decode(row: JsonRow): Value;
+}
+
+/** Moves whole rows as JSON, so that one statement can read or write several tables. */
+export function rowCodec<Table extends PgTable>(table: Table): RowCodec<InferSelectModel<Table>> {
+  const columns = Object.entries(getTableColumns(table)).map(([key, column]) => ({
+    key,
+    column,
+    isInstant: column.dataType === 'custom',
+  }));
+  return {
+    encode(value) {
+      const row: JsonRow = {};
+      for (const { key, column, isInstant } of columns) {
+        const field = (value as JsonRow)[key];
+        row[column.name] = isInstant && field !== null ? column.mapToDriverValue(field) : field;
+      }
+      return row;
+    },
+    decode(row) {
+      const value: JsonRow = {};
+      for (const { key, column, isInstant } of columns) {
+        const field = row[column.name];
+        value[key] = isInstant && field !== null ? column.mapFromDriverValue(field) : field;
+      }
+      return value as InferSelectModel<Table>;
+    },
+  };
+}
