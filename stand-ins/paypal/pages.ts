@@ -51,10 +51,12 @@ function answerApproval(paypal: PayPal, token: SetupToken, form: URLSearchParams
   return { status: 303, headers: { location: back.href } };
 }
 
-function script(name: string): PageReply {
-  const sources = ['sheet', name].map((each) =>
-    readFileSync(new URL(`browser/${each}.js`, import.meta.url), 'utf8'),
-  );
+const SHEET = new URL('./browser/sheet.js', import.meta.url);
+const PAYPAL_SDK = new URL('./browser/paypal-sdk.js', import.meta.url);
+const GOOGLE_PAY = new URL('./browser/google-pay.js', import.meta.url);
+
+function script(file: URL): PageReply {
+  const sources = [SHEET, file].map((each) => readFileSync(each, 'utf8'));
   const body = `(() => {\nconst CARDS = ${JSON.stringify(WALLET_CARDS)};\n${sources.join('\n')}})();\n`;
   return { status: 200, body, headers: { 'content-type': 'text/javascript; charset=utf-8' } };
 }
@@ -76,8 +78,8 @@ function confirmOrder(paypal: PayPal, id: string, body: unknown): PageReply {
 
 /** Answers what a browser asks of PayPal and Google. Undefined for any other address. */
 export function servePage(paypal: PayPal, method: string, url: URL, body: string): PageReply | undefined {
-  if (url.pathname === '/sdk/js') return script('paypal-sdk');
-  if (url.pathname === '/gp/p/js/pay.js') return script('google-pay');
+  if (url.pathname === '/sdk/js') return script(PAYPAL_SDK);
+  if (url.pathname === '/gp/p/js/pay.js') return script(GOOGLE_PAY);
   if (url.pathname === '/agreements/approve') {
     const token = paypal.setupToken(url.searchParams.get('approval_session_id') ?? '');
     if (!token) return page(404, '<h1>This link is not known</h1><p>Go back to the app and start again.</p>');
