@@ -16,7 +16,6 @@ export const sessions = pgTable(
     pumpNumber: integer('pump_number').notNull(),
     prepayCents: integer('prepay_cents').notNull(),
     status: text('status').$type<SessionStatus>().notNull(),
-    reservesPump: boolean('reserves_pump').notNull(),
     startedAt: instant('started_at').notNull(),
     authorisedAt: instant('authorised_at'),
     endedAt: instant('ended_at'),
@@ -33,6 +32,7 @@ export const sessions = pgTable(
     dialogue: jsonb('dialogue').$type<Refuel['dialogue']>().notNull(),
 
     // Derived by the rules, and stored for constraints and queries.
+    reservesPump: boolean('reserves_pump').notNull(),
     occupiesDriver: boolean('occupies_driver').notNull(),
     unpaidCents: integer('unpaid_cents').notNull(),
     settled: boolean('settled').notNull(),

@@ -1,6 +1,7 @@
 import type { Fuel, Seller } from '@petrol/contract';
 import { doublePrecision, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
+import type { Hours } from './hours';
 
 export const stations = pgTable('stations', {
   id: text('id').primaryKey(),
@@ -11,7 +12,10 @@ export const stations = pgTable('stations', {
   city: text('city').notNull(),
   lat: doublePrecision('lat').notNull(),
   lng: doublePrecision('lng').notNull(),
-  hours: jsonb('hours'),
+  /** Null when the hours are not known. */
+  hours: jsonb('hours').$type<Hours>(),
+  /** Null until the station's till has connected once. */
+  pumpCount: integer('pump_count'),
 });
 
 const stationId = () =>
@@ -36,7 +40,6 @@ export const sites = pgTable('sites', {
   stationId: stationId().primaryKey(),
   seller: jsonb('seller').$type<Seller>().notNull(),
   tillMethod: text('till_method').notNull(),
-  pumpCount: integer('pump_count'),
 });
 
 export const stationKeys = pgTable('station_keys', {

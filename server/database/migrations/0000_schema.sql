@@ -150,7 +150,6 @@ CREATE TABLE "sessions" (
 	"pump_number" integer NOT NULL,
 	"prepay_cents" integer NOT NULL,
 	"status" text NOT NULL,
-	"reserves_pump" boolean NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
 	"authorised_at" timestamp with time zone,
 	"ended_at" timestamp with time zone,
@@ -165,6 +164,7 @@ CREATE TABLE "sessions" (
 	"till" text,
 	"written_off" boolean NOT NULL,
 	"dialogue" jsonb NOT NULL,
+	"reserves_pump" boolean NOT NULL,
 	"occupies_driver" boolean NOT NULL,
 	"unpaid_cents" integer NOT NULL,
 	"settled" boolean NOT NULL,
@@ -183,8 +183,7 @@ CREATE TABLE "prices" (
 CREATE TABLE "sites" (
 	"station_id" text PRIMARY KEY NOT NULL,
 	"seller" jsonb NOT NULL,
-	"till_method" text NOT NULL,
-	"pump_count" integer
+	"till_method" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "station_keys" (
@@ -203,7 +202,8 @@ CREATE TABLE "stations" (
 	"city" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
-	"hours" jsonb
+	"hours" jsonb,
+	"pump_count" integer
 );
 --> statement-breakpoint
 CREATE TABLE "wash_programmes" (
