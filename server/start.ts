@@ -7,7 +7,11 @@ import { openDatabase } from './database/open';
 import { type Api, createApi } from './http/api';
 import { healthRoute } from './http/health';
 import { createLog } from './log';
+import { importRoutes } from './operator/import-routes';
+import { siteRoutes } from './operator/site-routes';
 import type { Settings } from './settings';
+import { StationDirectory } from './stations/directory';
+import { stationRoutes } from './stations/routes';
 
 export interface ServerOptions {
   clock?: Clock;
@@ -30,6 +34,12 @@ async function assemble(context: Context, onStop: OnStop): Promise<Api> {
   const tokens = await SignInTokens.open(context);
   const api = await createApi(context, (token) => tokens.findUser(token));
   healthRoute(api);
+
+  const directory = await StationDirectory.open(context);
+  onStop(() => directory.close());
+  stationRoutes(api, context, directory);
+  siteRoutes(api, context, directory);
+  await importRoutes(api, context, directory);
 
   return api;
 }

@@ -1,0 +1,191 @@
+import { distanceM, type Fuel, FUELS, type Station, type StationQuery } from '@petrol/contract';
+import { randomUUID } from 'node:crypto';
+import type { Context } from '../context';
+import { germanMinute } from './hours';
+import { keepNewerPrice, type Listing, type Place, toStation } from './listing';
+import { StationIndex } from './station-index';
+import {
+  BATCH_SIZE,
+  inBatches,
+  readListings,
+  readListingsAfter,
+  writePrices,
+  writePumpCounts,
+} from './station-store';
+import { WriteBehind } from './write-behind';
+
+/** A notice is its sender and the ids of changed stations, between spaces. One without ids ends an import. */
+const CHANGES_CHANNEL = 'stations_changed';
+const NOTICE_ID_BYTES = 7800;
+const RELOAD_RETRY_MS = 2000;
+export const PRICE_MAX_MILLS = 9999;
+const PLACE_FIELDS: (keyof Place)[] = ['brand', 'name', 'street', 'postcode', 'city', 'lat', 'lng'];
+
+type DirectoryContext = Pick<Context, 'database' | 'clock' | 'log'>;
+
+function cheapestFirst(listings: Listing[], fuel: Fuel): Listing[] {
+  const mills = ({ prices }: Listing): number => prices[fuel]?.priceMills ?? Number.MAX_SAFE_INTEGER;
+  // The sort is stable, so of two at one price the nearer stays first.
+  return listings.sort((a, b) => mills(a) - mills(b));
+}
+
+/** Every station with its prices, in memory, kept current across the processes of one database. */
+export class StationDirectory {
+  private readonly listings = new Map<string, Listing>();
+  private readonly index = new StationIndex<Listing>();
+  private readonly sender = randomUUID();
+  private readonly reportedPrices: WriteBehind<Listing['prices']>;
+  private readonly reportedPumpCounts: WriteBehind<number>;
+  private readonly staleIds = new Set<string>();
+  private loading = Promise.resolve();
+  private retry: NodeJS.Timeout | undefined;
+  private closed = false;
+
+  private constructor(private readonly context: DirectoryContext) {
+    const { database, log } = context;
+    this.reportedPrices = new WriteBehind(async (batch) => {
+      await writePrices(database, batch);
+      await this.publish(batch.map(([id]) => id));
+    }, log);
+    this.reportedPumpCounts = new WriteBehind(async (batch) => {
+      await writePumpCounts(database, batch);
+      await this.publish(batch.map(([id]) => id));
+    }, log);
+  }
+
+  static async open(context: DirectoryContext): Promise<StationDirectory> {
+    const directory = new StationDirectory(context);
+    await context.database.subscribe(CHANGES_CHANNEL, {
+      onMessage: (notice) => directory.hear(notice),
+      onGap: () => directory.recoverIfFails(directory.loadAll()),
+    });
+    await directory.loadAll();
+    return directory;
+  }
+
+  has(id: string): boolean {
+    return this.listings.has(id);
+  }
+
+  find(id: string): Station | undefined {
+    const listing = this.listings.get(id);
+    return listing && toStation(listing, germanMinute(this.context.clock.now()));
+  }
+
+  list({ lat, lng, q = '', fuel = 'E10', sort, limit }: StationQuery): Station[] {
+    const from = lat === undefined || lng === undefined ? undefined : { lat, lng };
+    const minute = germanMinute(this.context.clock.now());
+    return this.index
+      .search(q, from, limit)
+      .flatMap((group) => (sort === 'price' ? cheapestFirst(group, fuel) : group))
+      .map((listing) => toStation(listing, minute, from && distanceM(from, listing)));
+  }
+
+  /** What a station's till says. Fuels that it leaves out keep their price. */
+  reportPrices(stationId: string, prices: { fuel: Fuel; priceMills: number | null }[]): void {
+    const listing = this.listings.get(stationId);
+    if (!listing) return;
+    const updatedAt = this.context.clock.now();
+    for (const { fuel, priceMills } of prices) {
+      const isSold = priceMills !== null && priceMills > 0 && priceMills <= PRICE_MAX_MILLS;
+      keepNewerPrice(listing.prices, fuel, { priceMills: isSold ? priceMills : null, updatedAt });
+    }
+    this.reportedPrices.set(stationId, { ...listing.prices });
+  }
+
+  reportPumpCount(stationId: string, count: number): void {
+    const listing = this.listings.get(stationId);
+    if (!listing || listing.pumpCount === count) return;
+    listing.pumpCount = count;
+    this.reportedPumpCounts.set(stationId, count);
+  }
+
+  /** Call after committing a change to these stations. Resolves once this process shows it. */
+  async changed(ids: string[]): Promise<void> {
+    await Promise.all([this.publish(ids), this.load(ids)]);
+  }
+
+  /** Call after changing names or positions. The search index is rebuilt once, not for each batch. */
+  async placesChanged(): Promise<void> {
+    await this.context.database.publish(CHANGES_CHANNEL, this.sender);
+    await this.reindex();
+  }
+
+  /** Call before the database closes: it stores what stations have reported. */
+  async close(): Promise<void> {
+    this.closed = true;
+    clearTimeout(this.retry);
+    await Promise.all([this.reportedPrices.close(), this.reportedPumpCounts.close(), this.loading]);
+  }
+
+  private async publish(ids: string[]): Promise<void> {
+    const longestId = Math.max(...ids.map((id) => id.length));
+    for (const batch of inBatches(ids, Math.floor(NOTICE_ID_BYTES / (longestId + 1)))) {
+      await this.context.database.publish(CHANGES_CHANNEL, [this.sender, ...batch].join(' '));
+    }
+  }
+
+  private hear(notice: string): void {
+    const [sender, ...ids] = notice.split(' ');
+    if (sender !== this.sender) this.recoverIfFails(ids.length > 0 ? this.load(ids) : this.reindex());
+  }
+
+  private recoverIfFails(loaded: Promise<void>): void {
+    loaded.catch((err: unknown) => {
+      this.context.log.warn({ err }, 'Cannot load changed stations');
+      clearTimeout(this.retry);
+      if (!this.closed) this.retry = setTimeout(() => this.recoverIfFails(this.loadAll()), RELOAD_RETRY_MS);
+    });
+  }
+
+  /** Loads run one at a time, so that an earlier read never lands on a later one. */
+  private inTurn(load: () => Promise<void> | void): Promise<void> {
+    const loaded = this.loading.then(() => (this.closed ? undefined : load()));
+    this.loading = loaded.catch(() => {});
+    return loaded;
+  }
+
+  private reindex(): Promise<void> {
+    return this.inTurn(() => this.index.rebuild());
+  }
+
+  /** Ids that arrive while a load is under way share the next one. */
+  private load(ids: string[]): Promise<void> {
+    for (const id of ids) this.staleIds.add(id);
+    return this.inTurn(async () => {
+      for (const batch of inBatches([...this.staleIds])) {
+        for (const id of batch) this.staleIds.delete(id);
+        for (const listing of await readListings(this.context.database, batch)) this.take(listing);
+      }
+    });
+  }
+
+  private loadAll(): Promise<void> {
+    return this.inTurn(async () => {
+      let batch: Listing[] = [];
+      do {
+        batch = await readListingsAfter(this.context.database, batch.at(-1)?.id ?? '');
+        for (const listing of batch) this.take(listing);
+      } while (batch.length === BATCH_SIZE);
+      this.index.rebuild();
+    });
+  }
+
+  private take(stored: Listing): void {
+    const known = this.listings.get(stored.id);
+    if (!known) {
+      this.listings.set(stored.id, stored);
+      return this.index.put(stored);
+    }
+    const placeDiffers = PLACE_FIELDS.some((field) => known[field] !== stored[field]);
+    for (const fuel of FUELS) {
+      // What a till has just reported here may not be stored yet.
+      const price = known.prices[fuel];
+      if (price && price.updatedAt > (stored.prices[fuel]?.updatedAt ?? -Infinity))
+        stored.prices[fuel] = price;
+    }
+    stored.pumpCount = this.reportedPumpCounts.get(stored.id) ?? stored.pumpCount;
+    Object.assign(known, stored);
+    if (placeDiffers) this.index.put(known);
+  }
+}

@@ -1,0 +1,82 @@
+import {
+  type Fuel,
+  type FuelPrice,
+  FUELS,
+  fromThousandths,
+  type OpeningSlot,
+  type Station,
+} from '@petrol/contract';
+import { LRUCache } from 'lru-cache';
+import { toIso } from '../clock';
+import { type GermanMinute, type Hours, isOpenAt, weeklySlots } from './hours';
+
+export type Place = Pick<Station, 'id' | 'brand' | 'name' | 'street' | 'postcode' | 'city' | 'lat' | 'lng'>;
+
+export interface Price {
+  /** Null when the fuel is not sold. */
+  priceMills: number | null;
+  updatedAt: number;
+}
+
+interface Schedule {
+  hours: Hours;
+  slots: OpeningSlot[];
+}
+
+/** A station as the directory holds it in memory. */
+export interface Listing extends Place {
+  schedule: Schedule | null;
+  hasWash: boolean;
+  acceptsAppPayment: boolean;
+  pumpCount: number | null;
+  prices: Record<Fuel, Price | null>;
+}
+
+const schedules = new LRUCache<string, Schedule>({
+  max: 10_000,
+  memoMethod(json) {
+    const hours = JSON.parse(json) as Hours;
+    return { hours, slots: weeklySlots(hours) };
+  },
+});
+
+/** Most stations keep the same hours as many others, and share one copy. */
+export const scheduleOf = (hoursJson: string): Schedule => schedules.memo(hoursJson);
+
+export function keepNewerPrice(prices: Listing['prices'], fuel: Fuel, price: Price): void {
+  if (price.updatedAt >= (prices[fuel]?.updatedAt ?? -Infinity)) prices[fuel] = price;
+}
+
+export const noPrices = (): Listing['prices'] => ({ E5: null, E10: null, DIESEL: null });
+
+function soldPrices({ id, prices }: Listing): FuelPrice[] {
+  const sold: FuelPrice[] = [];
+  for (const fuel of FUELS) {
+    const price = prices[fuel];
+    if (!price?.priceMills) continue;
+    const priceEurPerLitre = fromThousandths(price.priceMills);
+    sold.push({ stationId: id, fuel, priceEurPerLitre, updatedAt: toIso(price.updatedAt) });
+  }
+  return sold;
+}
+
+export function toStation(listing: Listing, minute: GermanMinute, distanceM?: number): Station {
+  const { schedule } = listing;
+  return {
+    id: listing.id,
+    brand: listing.brand,
+    name: listing.name,
+    street: listing.street,
+    postcode: listing.postcode,
+    city: listing.city,
+    lat: listing.lat,
+    lng: listing.lng,
+    openingHours: schedule?.slots ?? [],
+    isOpen: schedule === null || isOpenAt(schedule.hours, minute),
+    hasWash: listing.hasWash,
+    acceptsAppPayment: listing.acceptsAppPayment,
+    pumpCount: listing.pumpCount,
+    prices: soldPrices(listing),
+    distanceM,
+  };
+}
