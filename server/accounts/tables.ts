@@ -29,21 +29,40 @@ export const tokens = pgTable(
       .references(() => users.id),
     expiresAt: instant('expires_at').notNull(),
   },
-  (table) => [index('tokens_user').on(table.userId)],
+  (table) => [index('tokens_user').on(table.userId), index('tokens_expiry').on(table.expiresAt)],
 );
 
-export const passwordResets = pgTable('password_resets', {
-  userId: text('user_id')
-    .primaryKey()
-    .references(() => users.id),
-  codeHash: text('code_hash').notNull(),
-  attempts: integer('attempts').notNull().default(0),
+/** A request gets a row whether or not its address has an account, so that both take the same time. */
+export const passwordResets = pgTable(
+  'password_resets',
+  {
+    /** A keyed hash of the e-mail address. */
+    id: text('id').primaryKey(),
+    userId: text('user_id').references(() => users.id),
+    /** The code is derived from this and `SECRET_KEY`, so the database alone does not reveal it. */
+    seed: text('seed').notNull(),
+    guesses: integer('guesses').notNull().default(0),
+    expiresAt: instant('expires_at').notNull(),
+    mailDueAt: instant('mail_due_at'),
+  },
+  (table) => [index('password_resets_mail_due').on(table.mailDueAt).where(always('mail_due_at is not null'))],
+);
+
+/** Counts tries within a window, for limits that must hold across processes. */
+export const attempts = pgTable('attempts', {
+  /** A keyed hash of what is counted. */
+  id: text('id').primaryKey(),
+  count: integer('count').notNull(),
   expiresAt: instant('expires_at').notNull(),
 });
 
-export const feedback = pgTable('feedback', {
-  id: text('id').primaryKey(),
-  userId: text('user_id').references(() => users.id),
-  text: text('text').notNull(),
-  createdAt: instant('created_at').notNull(),
-});
+export const feedback = pgTable(
+  'feedback',
+  {
+    id: text('id').primaryKey(),
+    userId: text('user_id').references(() => users.id),
+    text: text('text').notNull(),
+    createdAt: instant('created_at').notNull(),
+  },
+  (table) => [index('feedback_user').on(table.userId)],
+);

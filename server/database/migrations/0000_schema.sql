@@ -1,3 +1,9 @@
+CREATE TABLE "attempts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feedback" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text,
@@ -6,10 +12,12 @@ CREATE TABLE "feedback" (
 );
 --> statement-breakpoint
 CREATE TABLE "password_resets" (
-	"user_id" text PRIMARY KEY NOT NULL,
-	"code_hash" text NOT NULL,
-	"attempts" integer DEFAULT 0 NOT NULL,
-	"expires_at" timestamp with time zone NOT NULL
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text,
+	"seed" text NOT NULL,
+	"guesses" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"mail_due_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "tokens" (
@@ -223,7 +231,10 @@ ALTER TABLE "prices" ADD CONSTRAINT "prices_station_id_stations_id_fk" FOREIGN K
 ALTER TABLE "sites" ADD CONSTRAINT "sites_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "station_keys" ADD CONSTRAINT "station_keys_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wash_programmes" ADD CONSTRAINT "wash_programmes_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "feedback_user" ON "feedback" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "password_resets_mail_due" ON "password_resets" USING btree ("mail_due_at") WHERE mail_due_at is not null;--> statement-breakpoint
 CREATE INDEX "tokens_user" ON "tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "tokens_expiry" ON "tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_erase_due" ON "users" USING btree ("erase_due_at") WHERE erase_due_at is not null;--> statement-breakpoint
 CREATE INDEX "incidents_open" ON "incidents" USING btree ("opened_at") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "payment_methods_user" ON "payment_methods" USING btree ("user_id");--> statement-breakpoint
