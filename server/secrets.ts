@@ -1,4 +1,4 @@
-import { createHash, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 
 /** 256 random bits, safe in a URL or a header. */
 export const newSecret = (): string => randomBytes(32).toString('base64url');
@@ -8,3 +8,7 @@ export const hashSecret = (secret: string): string => createHash('sha256').updat
 
 export const matchesHash = (secret: string, hash: string): boolean =>
   timingSafeEqual(Buffer.from(hashSecret(secret)), Buffer.from(hash));
+
+/** For values that could be guessed, such as an address: useless without the key. */
+export const keyedHash = (key: Buffer, ...parts: string[]): string =>
+  createHmac('sha256', key).update(JSON.stringify(parts)).digest('hex');

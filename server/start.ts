@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
+import { startAccounts } from './accounts/accounts';
 import { SignInTokens } from './accounts/sign-in-tokens';
 import { type Clock, systemClock } from './clock';
 import type { Context } from './context';
@@ -7,6 +8,7 @@ import { openDatabase } from './database/open';
 import { type Api, createApi } from './http/api';
 import { healthRoute } from './http/health';
 import { createLog } from './log';
+import { createMailer } from './mail/mailer';
 import { importRoutes } from './operator/import-routes';
 import { siteRoutes } from './operator/site-routes';
 import type { Settings } from './settings';
@@ -34,12 +36,17 @@ async function assemble(context: Context, onStop: OnStop): Promise<Api> {
   const tokens = await SignInTokens.open(context);
   const api = await createApi(context, (token) => tokens.findUser(token));
   healthRoute(api);
+  const mailer = createMailer(context);
+  onStop(() => mailer.close());
 
   const directory = await StationDirectory.open(context);
   onStop(() => directory.close());
   stationRoutes(api, context, directory);
   siteRoutes(api, context, directory);
   await importRoutes(api, context, directory);
+
+  const accounts = startAccounts(api, context, { tokens, mailer, onMethodsRemoved: () => {} });
+  onStop(() => accounts.stop());
 
   return api;
 }

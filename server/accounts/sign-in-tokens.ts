@@ -1,18 +1,30 @@
 import { eq } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { DAY_MS, MINUTE_MS } from '../clock';
+import { DAY_MS, MINUTE_MS, toIso } from '../clock';
 import type { Context } from '../context';
 import type { Database } from '../database/database';
 import { hashSecret, newSecret } from '../secrets';
 import { tokens } from './tables';
 
-export const TOKEN_LIFETIME_MS = 90 * DAY_MS;
+/** Counted from the last use, so that a regular driver is never signed out at the pump. */
+const LIFETIME_MS = 90 * DAY_MS;
 /** Bounds the harm of a revocation whose message was lost with its process. */
-const TRUSTED_FOR_MS = 5 * MINUTE_MS;
+const TRUSTED_FOR_MS = MINUTE_MS;
 const CACHED_TOKENS = 50_000;
 const REVOKED_CHANNEL = 'tokens_revoked';
 
-type Orm = Database['orm'];
+// The lock orders this with a reset or deletion: either that sees the new token, or this sees no such password.
+const ISSUE = {
+  name: 'issue-token',
+  text: `
+    insert into tokens (hash, user_id, expires_at)
+    select $1, id, $2 from users where id = $3 and password_hash = $4 for share
+    returning hash`,
+};
+const FIND = {
+  name: 'find-token',
+  text: `select user_id, expires_at < $3 as is_ageing from tokens where hash = $1 and expires_at > $2`,
+};
 
 /** Bearer tokens, stored hashed. Known ones are answered from memory, so that a poll costs no query. */
 export class SignInTokens {
@@ -25,7 +37,7 @@ export class SignInTokens {
   static async open(context: Context): Promise<SignInTokens> {
     const opened = new SignInTokens(context);
     await context.database.subscribe(REVOKED_CHANNEL, {
-      onMessage: (hash) => opened.forget(hash),
+      onMessage: (userId) => opened.forget(userId),
       onGap() {
         opened.revocations += 1;
         opened.known.clear();
@@ -34,30 +46,68 @@ export class SignInTokens {
     return opened;
   }
 
-  async issue(orm: Orm, userId: string): Promise<string> {
+  /** Null if the password that was checked is no longer the account's. */
+  async issue({ id, passwordHash }: { id: string; passwordHash: string | null }): Promise<string | null> {
+    const { database, clock } = this.context;
     const token = newSecret();
-    const expiresAt = this.context.clock.now() + TOKEN_LIFETIME_MS;
-    await orm.insert(tokens).values({ hash: hashSecret(token), userId, expiresAt });
-    return token;
+    const issued = await database.query(ISSUE, [
+      hashSecret(token),
+      toIso(clock.now() + LIFETIME_MS),
+      id,
+      passwordHash,
+    ]);
+    return issued.length > 0 ? token : null;
   }
 
   async findUser(token: string): Promise<string | null> {
     const hash = hashSecret(token);
     const now = this.context.clock.now();
     const known = this.known.get(hash);
-    if (known && now < known.until) return known.userId;
-
-    const revocationsBefore = this.revocations;
-    const [row] = await this.context.database.orm.select().from(tokens).where(eq(tokens.hash, hash));
-    if (!row || row.expiresAt <= now) return null;
-    if (this.revocations === revocationsBefore) {
-      this.known.set(hash, { userId: row.userId, until: Math.min(row.expiresAt, now + TRUSTED_FOR_MS) });
-    }
-    return row.userId;
+    return known && now < known.until ? known.userId : this.lookUp(hash, now);
   }
 
-  private forget(hash: string): void {
+  async revoke(token: string, userId: string): Promise<void> {
+    await this.context.database.orm.delete(tokens).where(eq(tokens.hash, hashSecret(token)));
+    await this.announceRevocation(userId);
+  }
+
+  /** Signs out every device, in one transaction with `cause`, which must update the user's row. */
+  async revokeAll<Result>(
+    userId: string,
+    cause: (transaction: Database['orm']) => Promise<Result>,
+  ): Promise<Result> {
+    const result = await this.context.database.orm.transaction(async (transaction) => {
+      const caused = await cause(transaction);
+      await transaction.delete(tokens).where(eq(tokens.userId, userId));
+      return caused;
+    });
+    await this.announceRevocation(userId);
+    return result;
+  }
+
+  private async lookUp(hash: string, now: number): Promise<string | null> {
+    const { database } = this.context;
+    const revocationsBefore = this.revocations;
+    const expiresAt = now + LIFETIME_MS;
+    const [row] = await database.query<{ user_id: string; is_ageing: boolean }>(FIND, [
+      hash,
+      toIso(now),
+      toIso(expiresAt - DAY_MS),
+    ]);
+    if (!row) return null;
+    if (row.is_ageing) await database.orm.update(tokens).set({ expiresAt }).where(eq(tokens.hash, hash));
+    if (this.revocations === revocationsBefore)
+      this.known.set(hash, { userId: row.user_id, until: now + TRUSTED_FOR_MS });
+    return row.user_id;
+  }
+
+  private async announceRevocation(userId: string): Promise<void> {
+    this.forget(userId);
+    await this.context.database.publish(REVOKED_CHANNEL, userId);
+  }
+
+  private forget(userId: string): void {
     this.revocations += 1;
-    this.known.delete(hash);
+    for (const [hash, known] of this.known.entries()) if (known.userId === userId) this.known.delete(hash);
   }
 }

@@ -1,6 +1,7 @@
 import Fastify, {
   type FastifyBaseLogger,
   type FastifyInstance,
+  LogController,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
   type RawServerDefault,
@@ -11,7 +12,8 @@ import { SECOND_MS } from '../clock';
 import type { Context } from '../context';
 import { type FindUser, guardRoutes } from './access';
 import { parseJsonBodies } from './bodies';
-import { replyWithError, replyWithNoRoute } from './errors';
+import { drainOnClose } from './drain';
+import { replyToBrokenHttp, replyWithError, replyWithNoRoute } from './errors';
 import { allowAppOrigins, sendSecurityHeaders } from './headers';
 import { describeRoutes } from './openapi';
 import { logRequests } from './request-log';
@@ -36,13 +38,14 @@ export async function createApi({ settings, log }: Context, findUser: FindUser):
   const api: Api = Fastify({
     ...(settings.tls && { https: settings.tls }),
     loggerInstance: log as FastifyBaseLogger,
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: settings.trustProxy.length > 0 && settings.trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
     frameworkErrors: replyWithError,
+    clientErrorHandler: replyToBrokenHttp,
     // Fastify's own 503 has another shape. A request that arrives during a stop is served instead.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
@@ -54,6 +57,7 @@ export async function createApi({ settings, log }: Context, findUser: FindUser):
   parseJsonBodies(api);
   sendSecurityHeaders(api, settings);
   logRequests(api);
+  drainOnClose(api);
   await allowAppOrigins(api, settings);
   await guardRoutes(api, settings, findUser);
   await describeRoutes(api);

@@ -1,5 +1,7 @@
 import { type ApiErrorBody, ERROR_STATUS } from '@petrol/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import { ApiError, invalidField, notFound, TooOftenError } from './api-error';
 
 function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
@@ -20,14 +22,15 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   return new ApiError('INTERNAL', 'Something went wrong on our side. Try again');
 }
 
+const JSON_TYPE = 'application/json; charset=utf-8';
+
+const bodyOf = ({ code, message, fields }: ApiError): string =>
+  JSON.stringify({ code, message, fields } satisfies ApiErrorBody);
+
 function send(reply: FastifyReply, error: ApiError): void {
-  const body: ApiErrorBody = { code: error.code, message: error.message, fields: error.fields };
   reply.request.refusalCode = error.code;
   if (error instanceof TooOftenError) reply.header('retry-after', error.retryAfterSeconds);
-  void reply
-    .code(ERROR_STATUS[error.code])
-    .type('application/json; charset=utf-8')
-    .send(JSON.stringify(body));
+  void reply.code(ERROR_STATUS[error.code]).type(JSON_TYPE).send(bodyOf(error));
 }
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
@@ -36,4 +39,22 @@ export function replyWithError(error: FastifyError, request: FastifyRequest, rep
 
 export function replyWithNoRoute(_request: FastifyRequest, reply: FastifyReply): void {
   send(reply, notFound('route'));
+}
+
+/** Node could not read the request, so there is only the socket to answer on. */
+export function replyToBrokenHttp({ code }: { code: string }, socket: Socket): void {
+  const error =
+    code === 'HPE_HEADER_OVERFLOW'
+      ? new ApiError('TOO_LARGE', 'The address and headers are too long')
+      : invalidField('request', 'Not a complete, valid HTTP request');
+  const status = ERROR_STATUS[error.code];
+  const body = bodyOf(error);
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    `content-type: ${JSON_TYPE}`,
+    `content-length: ${Buffer.byteLength(body)}`,
+    'connection: close',
+  ];
+  if (socket.writable) socket.write([...head, '', body].join('\r\n'));
+  socket.destroy();
 }
