@@ -27,8 +27,7 @@ export interface Sale extends SaleFigures {
 export type PumpReport =
   | { type: 'STATUS'; status: PumpStatus }
   | { type: 'FLOW'; millilitres: number; cents: number }
-  /** `deferred`: the station has put the sale aside and freed the pump. */
-  | { type: 'SALE'; sale: Sale; deferred: boolean }
+  | { type: 'SALE'; sale: Sale }
   /** The station's own cancel: no fuel was taken. */
   | { type: 'ABANDONED'; timedOut: boolean };
 

@@ -85,7 +85,7 @@ export class SqlPurchaseStore<P extends Purchase, Table extends PgTable> impleme
   private readonly byId: Statement;
 
   constructor(
-    private readonly database: Database,
+    protected readonly database: Database,
     private readonly shape: PurchaseTable<P, Table>,
   ) {
     this.name = getTableName(shape.table);

@@ -9,9 +9,9 @@ export interface Dialogue {
   /**
    * Whether fuel can flow on this refuel's credit.
    * `UNTOUCHED`: never told to unlock. `LIVE`: it may be open. `LOCKED`: it has locked, and a sale may follow.
-   * `DONE`: the sale is known, or there is none.
+   * `DONE`: the sale is known, or there is none. `STRAY`: it opened late, when the next driver had reserved it.
    */
-  phase: 'UNTOUCHED' | 'LIVE' | 'LOCKED' | 'DONE';
+  phase: 'UNTOUCHED' | 'LIVE' | 'LOCKED' | 'DONE' | 'STRAY';
   pumpStatus: PumpStatus | null;
   fuelSeen: boolean;
   /** The one command that waits for its answer. */
@@ -37,7 +37,6 @@ export interface Refuel extends Purchase {
   pumpNumber: number;
   prepayCents: number;
   status: SessionStatus;
-  reservesPump: boolean;
   startedAt: number;
   /** Null while no hold has stood in time. The driver sees no such session. */
   authorisedAt: number | null;

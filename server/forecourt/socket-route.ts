@@ -1,0 +1,41 @@
+import websocket from '@fastify/websocket';
+import type { Api } from '../http/api';
+import type { Forecourt } from './forecourt';
+
+const LARGEST_FRAME_BYTES = 64 * 1024;
+/** A station that reads nothing must not fill our memory. */
+const LARGEST_BACKLOG_BYTES = 256 * 1024;
+/** A station that has lost power never answers a close. */
+const CLOSE_WITHIN_MS = 1000;
+
+export async function stationSocketRoute(api: Api, forecourt: Forecourt): Promise<void> {
+  await api.register(websocket, {
+    // A till may put Latin-1 bytes into a text frame.
+    options: { maxPayload: LARGEST_FRAME_BYTES, skipUTF8Validation: true },
+    preClose(done) {
+      forecourt.dropAll('The server is stopping');
+      for (const socket of this.websocketServer.clients) socket.terminate();
+      this.websocketServer.close(() => done());
+    },
+  });
+
+  const schema = { summary: "A station's OpenFSC WebSocket" };
+  api.get('/openfsc', { websocket: true, config: { access: 'station' }, schema }, (socket, request) => {
+    const wire = request.raw.socket;
+    const channel = forecourt.accept({
+      send(text) {
+        if (socket.bufferedAmount > LARGEST_BACKLOG_BYTES) return socket.terminate();
+        // Lines of one turn leave in one packet.
+        wire.cork();
+        socket.send(text);
+        process.nextTick(() => wire.uncork());
+      },
+      close() {
+        socket.close();
+        setTimeout(() => socket.terminate(), CLOSE_WITHIN_MS).unref();
+      },
+    });
+    socket.on('message', (frame: Buffer, isBinary) => channel.receive(frame, !isBinary));
+    socket.on('close', () => channel.close());
+  });
+}

@@ -1,0 +1,101 @@
+import {
+  fundingSchema,
+  idempotencyHeadersSchema,
+  idParamsSchema,
+  keyParamsSchema,
+  newSessionSchema,
+  pumpSchema,
+  type Session,
+  sessionQuerySchema,
+  sessionSchema,
+} from '@petrol/contract';
+import type { Api } from '../http/api';
+import type { RefuelDesk } from './desk';
+import type { Pumps } from './pumps';
+import type { Refuel } from './refuel';
+import type { RefuelStore } from './store';
+
+export interface RefuelRouteParts {
+  desk: RefuelDesk;
+  pumps: Pumps;
+  store: RefuelStore;
+  show(refuel: Refuel): Promise<Session>;
+}
+
+export function refuelRoutes(api: Api, { desk, pumps, store, show }: RefuelRouteParts): void {
+  const config = { access: 'driver' } as const;
+  const response = { 200: sessionSchema };
+  const [params, headers] = [idParamsSchema, idempotencyHeadersSchema];
+
+  api.get(
+    '/stations/:id/pumps',
+    {
+      config: { access: 'guest' },
+      schema: { summary: "A station's pumps", params, response: { 200: pumpSchema.array() } },
+    },
+    (request) => pumps.list(request.params.id),
+  );
+
+  api.post(
+    '/sessions',
+    {
+      config,
+      schema: {
+        summary: 'Place a hold and release a pump',
+        headers,
+        body: newSessionSchema,
+        response: { 201: sessionSchema },
+      },
+    },
+    async (request, reply) => {
+      const refuel = await desk.start(request.userId, request.headers['idempotency-key'], request.body);
+      request.sessionId = refuel.id;
+      return reply.code(201).send(await show(refuel));
+    },
+  );
+
+  api.get(
+    '/sessions',
+    {
+      config,
+      schema: {
+        summary: 'The latest sessions, or the open ones',
+        querystring: sessionQuerySchema,
+        response: { 200: sessionSchema.array() },
+      },
+    },
+    async (request) => Promise.all((await store.list(request.userId, request.query.open ?? false)).map(show)),
+  );
+
+  api.get('/sessions/:id', { config, schema: { summary: 'A session', params, response } }, (request) =>
+    desk.find(request.userId, request.params.id).then(show),
+  );
+
+  api.get(
+    '/sessions/by-key/:key',
+    {
+      config,
+      schema: {
+        summary: 'What came of the request with this Idempotency-Key',
+        params: keyParamsSchema,
+        response,
+      },
+    },
+    (request) => desk.recall(request.userId, request.params.key).then(show),
+  );
+
+  api.post(
+    '/sessions/:id/cancel',
+    { config, schema: { summary: 'Cancel before fuel flows', params, response } },
+    (request) => desk.cancel(request.userId, request.params.id).then(show),
+  );
+
+  api.post(
+    '/sessions/:id/pay',
+    { config, schema: { summary: 'Pay an unpaid sale', params, headers, body: fundingSchema, response } },
+    (request) =>
+      desk
+        .pay(request.userId, request.headers['idempotency-key'], request.params.id, request.body)
+        .then(show),
+  );
+}

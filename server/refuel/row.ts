@@ -1,0 +1,20 @@
+import { earliest, nextTryAt } from '../purchases/purchase';
+import type { Refuel } from './refuel';
+import { nextCommandAt } from './rules/commands';
+import { isSettled, isUnpaid, occupiesDriver, owedCents, reservesPump } from './rules/facts';
+import { nextDeadline } from './rules/status';
+import type { sessions } from './tables';
+
+export type SessionRow = typeof sessions.$inferSelect;
+
+/** A refuel with what the constraints and the worker need to know about it. Saving ends any lease. */
+export const toSessionRow = (refuel: Refuel): SessionRow => ({
+  ...refuel,
+  reservesPump: reservesPump(refuel),
+  occupiesDriver: occupiesDriver(refuel),
+  unpaidCents: isUnpaid(refuel) ? owedCents(refuel) : 0,
+  settled: isSettled(refuel),
+  dueAt: earliest(nextDeadline(refuel), nextTryAt(refuel)),
+  stationDueAt: nextCommandAt(refuel),
+  leasedUntil: null,
+});
