@@ -34,7 +34,10 @@ const MAX_PARAM_LENGTH = 4096;
 const REQUEST_TIMEOUT_MS = 300 * SECOND_MS;
 
 /** Fastify with all that every route shares. The subjects add the routes. */
-export async function createApi({ settings, log }: Context, findUser: FindUser): Promise<Api> {
+export async function createApi(
+  { settings, log }: Pick<Context, 'settings' | 'log'>,
+  findUser: FindUser,
+): Promise<Api> {
   const api: Api = Fastify({
     ...(settings.tls && { https: settings.tls }),
     loggerInstance: log as FastifyBaseLogger,

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import type { Api } from './api';
 import { invalidField } from './api-error';
 
@@ -6,9 +7,10 @@ export function parseJsonBodies(api: Api): void {
   const parseJson = api.getDefaultJsonParser('error', 'error');
   api.removeAllContentTypeParsers();
 
-  api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) => {
-    if (text === '') return done(null, undefined);
-    void parseJson(request, text, (error, body: unknown) => {
+  api.addContentTypeParser<Buffer>('application/json', { parseAs: 'buffer' }, (request, bytes, done) => {
+    if (bytes.length === 0) return done(null, undefined);
+    if (!isUtf8(bytes)) return done(invalidField('body', 'Not UTF-8'));
+    void parseJson(request, bytes.toString(), (error, body: unknown) => {
       if (error || body === null) done(invalidField('body', 'Not a JSON object'));
       else done(null, body);
     });
