@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { RADIUS, SPACE, type Tone, TONES, usePalette } from '@/theme';
+import { AppText } from './app-text';
+import { Icon, type IconName } from './icon';
+
+const ICONS: Record<Tone, IconName> = {
+  neutral: 'information-circle-outline',
+  accent: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+};
+
+export interface News {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message: string;
+}
+
+/** News about the screen, which a screen reader reads out as it appears. */
+export function Banner({ tone = 'neutral', icon = ICONS[tone], title, message }: News): ReactElement {
+  const { ink, ground } = TONES[tone];
+  useAnnouncement(title ?? message);
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: usePalette()[ground] }]}>
+      <Icon name={icon} size={20} colour={ink} />
+      <View style={styles.words}>
+        {title ? (
+          <AppText variant="strong" colour={ink}>
+            {title}
+          </AppText>
+        ) : null}
+        <AppText variant="small" colour={ink}>
+          {message}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderRadius: RADIUS.card,
+  },
+  words: { flex: 1, gap: 2, justifyContent: 'center' },
+});

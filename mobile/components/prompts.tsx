@@ -1,0 +1,26 @@
+import { createContext, type ReactElement, type ReactNode, use, useState } from 'react';
+
+/** Shows a sheet until it calls `answer`, and resolves to that answer. */
+type Ask = <Answer>(sheet: (answer: (value: Answer) => void) => ReactElement) => Promise<Answer>;
+
+const AskContext = createContext<Ask>(() => Promise.reject(new Error('No PromptHost is mounted')));
+
+export const useAsk = (): Ask => use(AskContext);
+
+export function PromptHost({ children }: { children: ReactNode }): ReactElement {
+  const [shown, setShown] = useState<ReactElement | null>(null);
+  const ask: Ask = (sheet) =>
+    new Promise((resolve) => {
+      const element: ReactElement = sheet((value) => {
+        setShown((current) => (current === element ? null : current));
+        resolve(value);
+      });
+      setShown(element);
+    });
+  return (
+    <AskContext value={ask}>
+      {children}
+      {shown}
+    </AskContext>
+  );
+}

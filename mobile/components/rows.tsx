@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE, type Tone } from '@/theme';
+import { AppText } from './app-text';
+import { IconDisc, type IconName } from './icon';
+
+/** A line of a bill. */
+export function DetailRow({
+  label,
+  value,
+  strong,
+}: {
+  label: string;
+  value: string;
+  strong?: boolean;
+}): ReactElement {
+  return (
+    <View accessible style={styles.detail}>
+      <AppText variant={strong ? 'strong' : 'small'} colour={strong ? 'text' : 'muted'}>
+        {label}
+      </AppText>
+      <AppText variant={strong ? 'strong' : 'smallStrong'} style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+interface IconRowProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  detail?: string;
+  /** Shown at the row's end. */
+  children?: ReactNode;
+}
+
+export function IconRow({ icon, tone, title, detail, children }: IconRowProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <IconDisc name={icon} tone={tone} />
+      <View style={styles.words}>
+        <AppText variant="strong">{title}</AppText>
+        {detail ? (
+          <AppText variant="small" colour="muted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  detail: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.l },
+  value: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+import { usePulse } from '@/hooks/use-pulse';
+import { failureOf } from '@/store/api/failure';
+import { RADIUS, SPACE, type Tone, usePalette } from '@/theme';
+import { AppText } from './app-text';
+import { type Action, Button } from './button';
+import { IconDisc, type IconName } from './icon';
+
+interface Props {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message: string;
+  action?: Action;
+}
+
+export function EmptyState({ icon, tone, title, message, action }: Props): ReactElement {
+  return (
+    <View style={styles.state}>
+      <IconDisc name={icon} tone={tone} size={72} />
+      <AppText role="heading" aria-level={2} variant="title" centred>
+        {title}
+      </AppText>
+      <AppText colour="muted" centred>
+        {message}
+      </AppText>
+      {action && <Button {...action} />}
+    </View>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+  const { code, message } = failureOf(error);
+  return (
+    <EmptyState
+      icon={code === 'NO_REPLY' ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      tone="warning"
+      title="That did not load"
+      message={message}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+/** What a guest sees in place of a driver's screen. Signing in leads back here. */
+export function SignInPrompt({ message }: { message: string }): ReactElement {
+  const navigation = useNavigation();
+  const action = { label: 'Sign in', onPress: () => navigation.navigate('SignIn') };
+  return <EmptyState icon="person-outline" title="You are not signed in" message={message} action={action} />;
+}
+
+export function Skeleton({ height }: { height: number }): ReactElement {
+  const opacity = usePulse().interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.5, 1] });
+  return (
+    <Animated.View
+      style={{ height, opacity, borderRadius: RADIUS.card, backgroundColor: usePalette().sunken }}
+    />
+  );
+}
+
+export function LoadingState({ rows = 3, height = 76 }: { rows?: number; height?: number }): ReactElement {
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.rows}>
+      {Array.from({ length: rows }, (_, row) => (
+        <Skeleton key={row} height={height} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.m, padding: SPACE.margin },
+  rows: { gap: SPACE.m },
+});

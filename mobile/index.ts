@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+import { Root } from '@/app/root';
+import { closeIfApprovalWindow } from '@/services/approval-return';
+
+if (!closeIfApprovalWindow()) registerRootComponent(Root);

@@ -1,0 +1,69 @@
+import type { Position } from '@petrol/contract';
+import { watchForeground } from './foreground';
+import { startReceiver } from './position-receiver';
+import type { Reading } from './position-reading';
+
+export interface Fix {
+  status: Reading['status'] | 'LOCATING' | 'NO_FIX';
+  /** The last one known, which is good enough to refuel only while the status is `PRECISE`. */
+  position: Position | null;
+}
+
+export const FIX_TIMEOUT_MS = 15_000;
+/** Long enough for one screen to hand the receiver over to the next. */
+const HANDOVER_MS = 3000;
+
+const listeners = new Set<() => void>();
+let fix: Fix = { status: 'LOCATING', position: null };
+let stopReceiver: (() => void) | undefined;
+let stopWatchingForeground: (() => void) | undefined;
+let handover: ReturnType<typeof setTimeout> | undefined;
+let hasAsked = false;
+
+function publish(next: Fix): void {
+  fix = next;
+  listeners.forEach((listener) => listener());
+}
+
+function restart(mayAsk: boolean): void {
+  stopReceiver?.();
+  publish({ ...fix, status: 'LOCATING' });
+  const timeout = setTimeout(() => publish({ ...fix, status: 'NO_FIX' }), FIX_TIMEOUT_MS);
+  const stop = startReceiver(mayAsk, (reading) => {
+    clearTimeout(timeout);
+    publish(reading);
+  });
+  stopReceiver = () => {
+    clearTimeout(timeout);
+    stop();
+  };
+}
+
+function shutDown(): void {
+  stopReceiver?.();
+  stopWatchingForeground?.();
+  stopReceiver = undefined;
+  publish({ ...fix, status: 'LOCATING' });
+}
+
+export const currentFix = (): Fix => fix;
+
+/** Starts afresh, and asks for the precise position if the system still allows the question. */
+export const locateAgain = (): void => restart(true);
+
+export function subscribeToFix(listener: () => void): () => void {
+  clearTimeout(handover);
+  listeners.add(listener);
+  if (!stopReceiver) {
+    restart(!hasAsked);
+    hasAsked = true;
+    // The driver may come back from the phone's settings with another permission.
+    stopWatchingForeground = watchForeground((inFront) => {
+      if (inFront && fix.status !== 'PRECISE' && fix.status !== 'LOCATING') restart(false);
+    });
+  }
+  return () => {
+    listeners.delete(listener);
+    if (listeners.size === 0) handover = setTimeout(shutDown, HANDOVER_MS);
+  };
+}

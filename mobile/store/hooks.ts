@@ -1,0 +1,10 @@
+import type { User } from '@petrol/contract';
+import { useDispatch, useSelector } from 'react-redux';
+import type { AppState, AppStore } from '.';
+
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<AppState>();
+
+/** The signed-in driver, also offline. Null for a guest. */
+export const useDriver = (): User | null =>
+  useAppSelector(({ signIn, driver }) => (signIn.token ? driver.user : null));

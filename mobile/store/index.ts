@@ -1,0 +1,49 @@
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { FLUSH, PERSIST, REGISTER, REHYDRATE } from 'redux-persist';
+import { eraseToken } from '@/services/token-storage';
+import { api } from './api/base';
+import { persisted } from './persistence';
+import { attemptsSlice } from './slices/attempts';
+import { deviceSlice } from './slices/device';
+import { driverSlice } from './slices/driver';
+import { refuelsSlice } from './slices/refuels';
+import { signedOut, signInSlice, tokenRefused } from './slices/sign-in';
+import { tabReducers } from './tab-reducers';
+
+const reducer = combineReducers({
+  [api.reducerPath]: api.reducer,
+  signIn: signInSlice.reducer,
+  device: deviceSlice.reducer,
+  driver: persisted(driverSlice, { outlastsExpiry: true }),
+  attempts: persisted(attemptsSlice, { outlastsExpiry: true }),
+  refuels: persisted(refuelsSlice, { outlastsExpiry: true }),
+  ...tabReducers,
+});
+
+const signOutEffects = createListenerMiddleware();
+signOutEffects.startListening({
+  matcher: isAnyOf(signedOut, tokenRefused),
+  effect: (_action, { dispatch }) => void dispatch(api.util.resetApiState()),
+});
+signOutEffects.startListening({ actionCreator: tokenRefused, effect: eraseToken });
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- The store's type is inferred from here.
+export const createAppStore = () =>
+  configureStore({
+    reducer,
+    middleware: (defaults) =>
+      defaults({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REGISTER, REHYDRATE] } })
+        .prepend(signOutEffects.middleware)
+        .concat(api.middleware),
+  });
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppState = ReturnType<typeof reducer>;
+export type AppThunk<Result = void> = ThunkAction<Result, AppState, unknown, UnknownAction>;
