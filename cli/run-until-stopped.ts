@@ -1,0 +1,19 @@
+import { once } from 'node:events';
+
+/** Starts a service and closes it on SIGTERM or SIGINT. A start that takes long should heed `signal`. */
+export async function runUntilStopped(
+  start: (signal: AbortSignal) => Promise<{ close(): Promise<void> }>,
+): Promise<void> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  // The handlers stay, as Ctrl-C under npm arrives twice: from the terminal, and passed on.
+  for (const name of ['SIGTERM', 'SIGINT']) process.on(name, () => stopping.abort());
+  const stopped = once(signal, 'abort');
+  try {
+    const service = await start(signal);
+    await stopped;
+    await service.close();
+  } catch (error) {
+    if (!signal.aborted || error !== signal.reason) throw error;
+  }
+}

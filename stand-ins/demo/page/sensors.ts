@@ -1,0 +1,78 @@
+import { moved } from '../network/moved';
+import { state, subscribe } from './store';
+
+type AppWindow = Window & typeof globalThis;
+
+const PERMISSION_DENIED = 1;
+const ACCURACY_M = { precise: 8, approximate: 2000 };
+/** A request for it fails as one does with no network, and goes nowhere. */
+const NOWHERE = 'blob:offline';
+
+function report(onPosition: PositionCallback, onError?: PositionErrorCallback | null): void {
+  const { panel, locating, distanceM } = state;
+  if (locating === 'denied') return onError?.({ code: PERMISSION_DENIED } as GeolocationPositionError);
+  if (locating === 'none' || !panel) return;
+  const { lat, lng } = moved(panel.station, distanceM, 250);
+  const coords = { latitude: lat, longitude: lng, accuracy: ACCURACY_M[locating] };
+  onPosition({ coords, timestamp: Date.now() } as GeolocationPosition);
+}
+
+/** Calls `react` whenever `read` gives something new. */
+function onChange(read: () => unknown, react: () => void): void {
+  let last = JSON.stringify(read());
+  subscribe(() => {
+    const now = JSON.stringify(read());
+    if (now !== last) react();
+    last = now;
+  });
+}
+
+function fitReceiver(app: AppWindow): void {
+  const watches = new Map<number, () => void>();
+  let lastId = 0;
+  const geolocation: Geolocation = {
+    getCurrentPosition: (onPosition, onError) => void app.setTimeout(() => report(onPosition, onError)),
+    watchPosition(onPosition, onError) {
+      const id = ++lastId;
+      watches.set(id, () => report(onPosition, onError));
+      app.setTimeout(() => watches.get(id)?.());
+      return id;
+    },
+    clearWatch: (id) => void watches.delete(id),
+  };
+  Object.defineProperty(app.navigator, 'geolocation', { value: geolocation });
+  app.addEventListener('pagehide', () => watches.clear());
+  onChange(
+    () => [state.panel?.station.lat, state.panel?.station.lng, state.distanceM, state.locating],
+    () => watches.forEach((watch) => watch()),
+  );
+}
+
+function fitRadio(app: AppWindow): void {
+  Object.defineProperty(app.navigator, 'onLine', { get: () => state.phoneOnline });
+  const { prototype } = app.XMLHttpRequest;
+  const { open } = prototype;
+  prototype.open = function (this: XMLHttpRequest, method: string, url: string | URL): void {
+    open.call(this, method, state.phoneOnline ? url : NOWHERE, true);
+  };
+  onChange(
+    () => state.phoneOnline,
+    () => app.dispatchEvent(new Event(state.phoneOnline ? 'online' : 'offline')),
+  );
+}
+
+/** Gives a framed app the position and the network that the panel shows. The app cannot tell. */
+export function fitSensors({ target }: Event): AppWindow {
+  const app = (target as HTMLIFrameElement).contentWindow as AppWindow;
+  fitReceiver(app);
+  fitRadio(app);
+  return app;
+}
+
+/** The car's copy of the app starts from the phone's saved state, and must not write over it. */
+export function fitCar(event: Event): void {
+  const app = fitSensors(event);
+  sessionStorage.clear();
+  for (const [key, value] of Object.entries<string>(localStorage)) sessionStorage.setItem(key, value);
+  Object.defineProperty(app, 'localStorage', { value: app.sessionStorage });
+}
