@@ -1,5 +1,6 @@
 export * from './auditor';
 export * from './clock';
+export * from './dice';
 export * from './front';
 export * from './listen';
 export * from './mail/inbox';

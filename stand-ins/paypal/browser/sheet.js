@@ -1,3 +1,4 @@
+/* exported askInSheet */
 // Both scripts start with this. Styles are set from code, which a page's Content-Security-Policy allows.
 const element = (tag, css, text = '') => {
   const made = document.createElement(tag);
