@@ -1,5 +1,5 @@
 import type { MethodType, PurchaseKind } from '@petrol/contract';
-import { check, index, integer, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, check, index, integer, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import { users } from '../accounts/tables';
 import { always, instant } from '../database/columns';
 import type { Payment } from './payment';
@@ -27,6 +27,17 @@ export const paymentMethods = pgTable(
     index('payment_methods_erase_due').on(table.eraseDueAt).where(always('erase_due_at is not null')),
   ],
 );
+
+/** A PayPal setup token that waits for its payer, bound to the user who asked for it. */
+export const links = pgTable('payment_links', {
+  /** Also the id of the method that it becomes. */
+  id: text('id').primaryKey(),
+  userId: userId(),
+  setupToken: text('setup_token').notNull().unique(),
+  returnUrl: text('return_url'),
+  used: boolean('used').notNull().default(false),
+  createdAt: instant('created_at').notNull(),
+});
 
 /** A Google Pay order that waits for its payer, bound to one user, kind and amount. */
 export const approvals = pgTable('approvals', {

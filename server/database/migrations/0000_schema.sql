@@ -73,6 +73,16 @@ CREATE TABLE "approvals" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payment_links" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"setup_token" text NOT NULL,
+	"return_url" text,
+	"used" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "payment_links_setup_token_unique" UNIQUE("setup_token")
+);
+--> statement-breakpoint
 CREATE TABLE "payment_methods" (
 	"id" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
@@ -222,10 +232,33 @@ CREATE TABLE "wash_programmes" (
 	"validity_days" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "washes" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"station_id" text NOT NULL,
+	"version" integer NOT NULL,
+	"incidents" jsonb NOT NULL,
+	"refund_ordered" boolean NOT NULL,
+	"due_at" timestamp with time zone,
+	"station_name" text NOT NULL,
+	"programme_id" text NOT NULL,
+	"programme_name" text NOT NULL,
+	"validity_days" integer NOT NULL,
+	"code" text NOT NULL,
+	"qr_payload" text NOT NULL,
+	"reserves_code" boolean NOT NULL,
+	"purchased_at" timestamp with time zone,
+	"expires_at" timestamp with time zone,
+	"redeemed_at" timestamp with time zone,
+	"redemption_id" text,
+	CONSTRAINT "washes_qr_payload_unique" UNIQUE("qr_payload")
+);
+--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_links" ADD CONSTRAINT "payment_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_methods" ADD CONSTRAINT "payment_methods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "prices" ADD CONSTRAINT "prices_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sites" ADD CONSTRAINT "sites_station_id_stations_id_fk" FOREIGN KEY ("station_id") REFERENCES "public"."stations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -251,4 +284,8 @@ CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id","started_at");
 CREATE INDEX "sessions_unsettled" ON "sessions" USING btree ("user_id") WHERE not settled;--> statement-breakpoint
 CREATE INDEX "sessions_due" ON "sessions" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
 CREATE INDEX "sessions_station_due" ON "sessions" USING btree ("station_id") WHERE station_due_at is not null;--> statement-breakpoint
-CREATE INDEX "wash_programmes_station" ON "wash_programmes" USING btree ("station_id");
+CREATE INDEX "wash_programmes_station" ON "wash_programmes" USING btree ("station_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "washes_one_a_code" ON "washes" USING btree ("station_id","code") WHERE reserves_code;--> statement-breakpoint
+CREATE INDEX "washes_code" ON "washes" USING btree ("station_id","code");--> statement-breakpoint
+CREATE INDEX "washes_user" ON "washes" USING btree ("user_id","purchased_at");--> statement-breakpoint
+CREATE INDEX "washes_due" ON "washes" USING btree ("due_at") WHERE due_at is not null;
