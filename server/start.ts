@@ -10,10 +10,17 @@ import { healthRoute } from './http/health';
 import { createLog } from './log';
 import { createMailer } from './mail/mailer';
 import { importRoutes } from './operator/import-routes';
+import { incidentRoutes } from './operator/incident-routes';
+import { reportRoutes } from './operator/report-routes';
 import { siteRoutes } from './operator/site-routes';
+import { startPayments } from './payments/start';
+import { settleIncident } from './purchases/resolution';
+import { startReceipts } from './receipts/start';
+import { startRefuels } from './refuel/start';
 import type { Settings } from './settings';
 import { StationDirectory } from './stations/directory';
 import { stationRoutes } from './stations/routes';
+import { startWashes } from './tickets/start';
 
 export interface ServerOptions {
   clock?: Clock;
@@ -44,8 +51,22 @@ async function assemble(context: Context, onStop: OnStop): Promise<Api> {
   stationRoutes(api, context, directory);
   siteRoutes(api, context, directory);
   await importRoutes(api, context, directory);
+  reportRoutes(api, context, directory);
 
-  const accounts = startAccounts(api, context, { tokens, mailer, onMethodsRemoved: () => {} });
+  const payments = startPayments(api, context);
+  onStop(() => payments.stop());
+  const receipts = startReceipts(api, context, mailer);
+  onStop(() => receipts.stop());
+  const selling = { provider: payments.provider, onReceipt: receipts.wake };
+  const refuels = await startRefuels(context, api, { directory, ...selling });
+  onStop(() => refuels.stop());
+  const washes = startWashes(api, context, selling);
+  onStop(() => washes.stop());
+  incidentRoutes(api, context, (incident, action) =>
+    settleIncident({ FUEL: refuels.engine, WASH: washes.runner }, incident, action),
+  );
+
+  const accounts = startAccounts(api, context, { tokens, mailer, onMethodsRemoved: payments.wakeErasure });
   onStop(() => accounts.stop());
 
   return api;

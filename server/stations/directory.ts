@@ -2,7 +2,7 @@ import { distanceM, type Fuel, FUELS, type Station, type StationQuery } from '@p
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../context';
 import { germanMinute } from './hours';
-import { keepNewerPrice, type Listing, type Place, toStation } from './listing';
+import { keepNewerPrice, type Listing, type Place, PRICE_MAX_MILLS, toStation } from './listing';
 import { StationIndex } from './station-index';
 import {
   BATCH_SIZE,
@@ -18,7 +18,6 @@ import { WriteBehind } from './write-behind';
 const CHANGES_CHANNEL = 'stations_changed';
 const NOTICE_ID_BYTES = 7800;
 const RELOAD_RETRY_MS = 2000;
-export const PRICE_MAX_MILLS = 9999;
 const PLACE_FIELDS: (keyof Place)[] = ['brand', 'name', 'street', 'postcode', 'city', 'lat', 'lng'];
 
 type DirectoryContext = Pick<Context, 'database' | 'clock' | 'log'>;

@@ -10,6 +10,9 @@ import { LRUCache } from 'lru-cache';
 import { toIso } from '../clock';
 import { type GermanMinute, type Hours, isOpenAt, weeklySlots } from './hours';
 
+/** Anything dearer is a slip, such as cents taken for euros. */
+export const PRICE_MAX_MILLS = 9999;
+
 export type Place = Pick<Station, 'id' | 'brand' | 'name' | 'street' | 'postcode' | 'city' | 'lat' | 'lng'>;
 
 export interface Price {

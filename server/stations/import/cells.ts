@@ -1,6 +1,7 @@
-import { fromDecimal, textSchema } from '@petrol/contract';
+import { textSchema, toThousandths } from '@petrol/contract';
 import { MINUTE_MS } from '../../clock';
 import { fromGermanWallTime } from '../../german-time';
+import { PRICE_MAX_MILLS } from '../listing';
 import { badCell } from './table';
 
 const TEXT_MAX_LENGTH = 200;
@@ -28,30 +29,31 @@ export function readPostcode(column: string, cell = ''): string {
   return digits?.padStart(5, '0') ?? readText(column, cell);
 }
 
-/** No coordinate or price reaches a thousand, so a comma can only be a decimal one. */
-const withDecimalPoint = (cell: string): string =>
-  cell
-    .replace(/^['+]/, '')
+/** A number in any of a spreadsheet's formats, or NaN. None of ours reaches a thousand, so a comma is a decimal one. */
+function parseNumber(cell: string, unit: RegExp): number {
+  const text = cell
+    .normalize('NFKC')
+    .replace(unit, '')
+    .replace(/^'/, '')
     .replace('−', '-')
     .replace(',', '.')
-    .replace(/^(-?)\./, '$10.');
+    .trim()
+    .replace(/^\((.*)\)$|^(.*)-$/, '-$1$2');
+  return /^[+-]?(?:\d+(?:\.\d+)?|\.\d+)(?:e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
+}
 
 export function readDegrees(column: string, cell = '', bound: number): number {
-  const text = withDecimalPoint(cell).replace(/\s*°$/, '');
-  if (!/^-?\d+(?:\.\d+)?(?:e[+-]?\d+)?$/i.test(text) || Math.abs(Number(text)) > bound) {
-    throw badCell(column, cell, `is no number of degrees from -${bound} to ${bound}`);
-  }
-  return Number(text);
+  const degrees = parseNumber(cell, /°$/);
+  if (Math.abs(degrees) <= bound) return degrees;
+  throw badCell(column, cell, `is no number of degrees from -${bound} to ${bound}`);
 }
 
 /** Null when the fuel is not sold. */
-export function readPriceMills(column: string, cell = '', maxMills: number): number | null {
-  const text = withDecimalPoint(cell.replace(/€|eur/i, '').trim());
-  if (/^(?:[-–—]|n\/?a|#n\/[av]|null|)$/i.test(text)) return null;
-  const mills = fromDecimal(text, 3);
-  if (mills === null || mills > maxMills)
-    throw badCell(column, cell, 'is no price in euros a litre, such as 1.789');
-  return mills > 0 ? mills : null;
+export function readPriceMills(column: string, cell = ''): number | null {
+  if (/^(?:[-–—]|#?n\/?[av]|null|)$/i.test(cell)) return null;
+  const mills = toThousandths(parseNumber(cell, /€|eur/i));
+  if (mills <= PRICE_MAX_MILLS) return mills > 0 ? mills : null;
+  throw badCell(column, cell, 'is no price in euros a litre, such as 1.789');
 }
 
 const YEAR_FIRST = String.raw`(?<year>\d{4})[-/](?<month>\d\d?)[-/](?<day>\d\d?)`;

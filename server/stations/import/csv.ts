@@ -98,13 +98,15 @@ export async function readRecords(
 
   function onRecord({ record, raw }: { record: string[]; raw: string }): void {
     const lines = raw.replace(/(?:\r\n|\r|\n)$/, '').split(LINE_BREAK);
-    if (lines.length > 1 && cellsOf(raw, { ...STRICT, delimiter }) === null) {
+    const needsSecondLook = lines.length > 1 || record.some((cell) => cell.startsWith('"'));
+    const cells = needsSecondLook ? cellsOf(raw, { ...STRICT, delimiter }) : record;
+    if (cells === null && lines.length > 1) {
       // A quotation mark left open has swallowed the rows below it.
       lines.forEach((text, index) =>
         take({ line: line + index, cells: cellsOf(text, { ...LENIENT, delimiter }) }),
       );
     } else if (line > header.line) {
-      take({ line, cells: record });
+      take({ line, cells: cells ?? record });
     }
     line += lines.length;
     if (line > MAX_LINES + 1) throw refuseFile(`The file has more than ${MAX_LINES} lines`);

@@ -1,7 +1,7 @@
 import { type Fuel, FUELS, type ImportResult } from '@petrol/contract';
 import { DAY_MS } from '../../clock';
 import type { Context } from '../../context';
-import { PRICE_MAX_MILLS, type StationDirectory } from '../directory';
+import type { StationDirectory } from '../directory';
 import { keepNewerPrice, type Listing, noPrices } from '../listing';
 import { inBatches, writePrices } from '../station-store';
 import { parseTime, readId, readPriceMills } from './cells';
@@ -39,9 +39,7 @@ export async function importPrices(
   const skipped = await readTable(upload, FORMAT, (row) => {
     const stationId = readId('station_uuid', row('station_uuid'));
     const updatedAt = readDate(row('date'), now);
-    const mills = FUELS.map((fuel) =>
-      readPriceMills(FUEL_COLUMNS[fuel], row(FUEL_COLUMNS[fuel]), PRICE_MAX_MILLS),
-    );
+    const mills = FUELS.map((fuel) => readPriceMills(FUEL_COLUMNS[fuel], row(FUEL_COLUMNS[fuel])));
     if (!directory.has(stationId)) throw new BadRow(`No station has the uuid ${stationId}`);
     const prices = latest.get(stationId) ?? noPrices();
     FUELS.forEach((fuel, index) =>

@@ -55,7 +55,7 @@ function checkShape({ cells }: CsvRecord, width: number, mayEndEarly: boolean): 
   if (cells === null) throw new BadRow('A quotation mark is not closed');
   const overflows = cells.slice(width).some((cell) => cell.trim() !== '');
   if (overflows || (cells.length < width && !mayEndEarly)) {
-    throw new BadRow(`The row has ${cells.length} cells and the header has ${width}`);
+    throw new BadRow(`The header has ${width} cells, and this row ${cells.length}`);
   }
   return cells;
 }

@@ -1,0 +1,61 @@
+import { feedbackSchema, idParamsSchema, salesQuerySchema, trailEntrySchema } from '@petrol/contract';
+import { desc } from 'drizzle-orm';
+import { feedback } from '../accounts/tables';
+import { toIso } from '../clock';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { notFound } from '../http/api-error';
+import { readTrail } from '../purchases/trail';
+import type { StationDirectory } from '../stations/directory';
+import { stationOrNotFound } from '../stations/routes';
+import { readSales, toSalesFilter } from './sales';
+import { salesCsv } from './sales-csv';
+
+const config = { access: 'operator' } as const;
+
+export function reportRoutes(api: Api, { database }: Context, directory: StationDirectory): void {
+  api.get(
+    '/operator/sales',
+    {
+      config,
+      schema: { summary: 'Captures, refunds and unpaid sales, as CSV', querystring: salesQuerySchema },
+    },
+    ({ query }, reply) => {
+      const stationId = query.stationId && stationOrNotFound(directory, query.stationId).id;
+      const filter = toSalesFilter({ ...query, stationId });
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="sales.csv"')
+        .send(salesCsv(readSales(database, filter)));
+    },
+  );
+
+  api.get(
+    '/operator/sessions/:id/trail',
+    {
+      config,
+      schema: {
+        summary: 'All that happened to a refuel or a wash, oldest first',
+        params: idParamsSchema,
+        response: { 200: trailEntrySchema.array() },
+      },
+    },
+    async ({ params }) => {
+      const entries = await readTrail(database, params.id);
+      if (entries.length === 0) throw notFound('session');
+      return entries;
+    },
+  );
+
+  api.get(
+    '/operator/feedback',
+    {
+      config,
+      schema: { summary: "Drivers' feedback, newest first", response: { 200: feedbackSchema.array() } },
+    },
+    async () => {
+      const rows = await database.orm.select().from(feedback).orderBy(desc(feedback.createdAt));
+      return rows.map((row) => ({ ...row, createdAt: toIso(row.createdAt) }));
+    },
+  );
+}
