@@ -1,0 +1,67 @@
+import { idempotencyHeadersSchema, newTicketSchema, redemptionSchema, ticketSchema } from '@petrol/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { ApiError } from '../http/api-error';
+import { authenticateStation } from '../stations/keys';
+import type { WashDesk } from './desk';
+import type { WashStore } from './store';
+import { toTicket } from './view';
+
+function basicCredentials({ headers }: FastifyRequest): [accessKey: string, secret: string] {
+  const encoded = /^Basic +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
+  const [accessKey = '', ...secret] = Buffer.from(encoded, 'base64').toString().split(':');
+  return [accessKey, secret.join(':')];
+}
+
+export function ticketRoutes(api: Api, { clock, database }: Context, desk: WashDesk, store: WashStore): void {
+  api.post(
+    '/tickets',
+    {
+      config: { access: 'driver' },
+      schema: {
+        summary: 'Buy a wash ticket',
+        headers: idempotencyHeadersSchema,
+        body: newTicketSchema,
+        response: { 201: ticketSchema },
+      },
+    },
+    async ({ userId, headers, body }, reply) => {
+      const wash = await desk.buy(userId, headers['idempotency-key'], body);
+      return reply.code(201).send(toTicket(wash, clock.now()));
+    },
+  );
+
+  api.get(
+    '/tickets',
+    {
+      config: { access: 'driver' },
+      schema: { summary: 'List wash tickets, newest first', response: { 200: z.array(ticketSchema) } },
+    },
+    async ({ userId }) => (await store.tickets(userId)).map((wash) => toTicket(wash, clock.now())),
+  );
+
+  api.decorateRequest('stationId', '');
+  async function admitStation(request: FastifyRequest, reply: FastifyReply): Promise<void> {
+    const stationId = await authenticateStation(database, ...basicCredentials(request));
+    if (stationId !== null) return request.setDecorator('stationId', stationId);
+    void reply.header('www-authenticate', 'Basic realm="station"');
+    throw new ApiError('UNAUTHORISED', "This needs the station's access key and secret");
+  }
+
+  api.post(
+    '/wash/redemptions',
+    {
+      config: { access: 'station' },
+      onRequest: admitStation,
+      schema: {
+        summary: 'Redeem a ticket at its station',
+        body: redemptionSchema,
+        response: { 200: ticketSchema },
+      },
+    },
+    async (request) =>
+      toTicket(await desk.redeem(request.getDecorator<string>('stationId'), request.body), clock.now()),
+  );
+}
