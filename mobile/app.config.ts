@@ -37,6 +37,8 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_MAPS_KEY }],
     'expo-secure-store',
     'expo-web-browser',
+    './plugins/with-android-auto',
+    './plugins/with-storage-room',
   ],
   // The web build shares its origin with the API, whose routes sit at the root.
   experiments: { reactCompiler: true, baseUrl: '/app' },

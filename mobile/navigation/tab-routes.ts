@@ -5,7 +5,10 @@ export type TabParams = { Map: undefined; Tickets: undefined; Receipts: undefine
 /** The screens that open over the tabs. */
 export type TabStackParams = {
   Station: { stationId: string };
+  WashShop: { stationId: string };
+  Ticket: { ticketId: string };
   Receipt: { receiptId: string };
+  Feedback: undefined;
   ResetPassword: { email?: string } | undefined;
 };
 
@@ -18,6 +21,9 @@ export const TAB_PATHS: PathConfigMap<TabParams> = {
 
 export const TAB_STACK_PATHS: PathConfigMap<TabStackParams> = {
   Station: 'stations/:stationId',
+  WashShop: 'stations/:stationId/wash',
+  Ticket: 'tickets/:ticketId',
   Receipt: 'receipts/:receiptId',
+  Feedback: 'feedback',
   ResetPassword: 'reset-password',
 };

@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Dispatch, Reducer } from '@reduxjs/toolkit';
 import { createMigrate, FLUSH, persistReducer } from 'redux-persist';
+import { disk } from '@/services/disk';
 import { signedOut, tokenRefused } from './slices/sign-in';
 
 /** Raise it, and add a migration, when a stored shape changes. */
@@ -24,7 +24,7 @@ export function persisted<State extends object>(
   // is never taken for an empty one.
   const config = {
     key: name,
-    storage: AsyncStorage,
+    storage: disk,
     version: VERSION,
     migrate: createMigrate({}),
     timeout: 0,

@@ -1,0 +1,77 @@
+import type { Station } from '@petrol/contract';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/button';
+import { layout } from '@/components/layout';
+import { RefuelOffer } from '@/components/refuel/refuel-offer';
+import { Screen, useBottomClearance } from '@/components/screen';
+import { BrowsingNotice } from '@/components/stations/browsing-notice';
+import { FuelChips } from '@/components/stations/fuel-chips';
+import { StationList } from '@/components/stations/station-list';
+import { StationMap } from '@/components/stations/station-map';
+import { StationSearch } from '@/components/stations/station-search';
+import { useStationBrowser } from '@/hooks/use-station-browser';
+import { RADIUS, SPACE, themedStyles } from '@/theme';
+
+export function MapScreen(): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const browser = useStationBrowser();
+  const bottom = useBottomClearance() - SPACE.s;
+  const [listed, setListed] = useState(false);
+  const [offerHeight, setOfferHeight] = useState(0);
+  const open = ({ id }: Station): void => navigation.navigate('Station', { stationId: id });
+
+  const controls = (
+    <>
+      <View style={styles.searchRow}>
+        <StationSearch busy={browser.searching.busy} onSearch={browser.search} />
+        <View style={styles.toggle}>
+          <IconButton
+            icon={listed ? 'map-outline' : 'list'}
+            label={listed ? 'Show map' : 'Show list'}
+            onPress={() => setListed(!listed)}
+          />
+        </View>
+      </View>
+      <FuelChips />
+      <BrowsingNotice browser={browser} />
+    </>
+  );
+  return (
+    <Screen scroll={false} pinned={controls}>
+      {listed ? (
+        <StationList browser={browser} covered={offerHeight} onOpen={open} />
+      ) : (
+        // Nothing lies over the map, so no pin, nor the map maker's logo, is hidden.
+        <View
+          style={[layout.fill, styles.map, { marginBottom: bottom + (offerHeight && offerHeight + SPACE.s) }]}
+        >
+          <StationMap browser={browser} onOpen={open} />
+        </View>
+      )}
+      <View
+        pointerEvents="box-none"
+        onLayout={({ nativeEvent }) =>
+          nativeEvent.layout.width > 0 && setOfferHeight(nativeEvent.layout.height)
+        }
+        style={[styles.offer, { bottom }]}
+      >
+        <RefuelOffer />
+      </View>
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, paddingTop: SPACE.m },
+  toggle: {
+    borderRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  map: { marginHorizontal: SPACE.l },
+  offer: { position: 'absolute', left: SPACE.l, right: SPACE.l },
+}));

@@ -1,0 +1,58 @@
+import type { Position, Station } from '@petrol/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { nearestFirst } from '@/rules/stations';
+import { failureOf } from '@/store/api/failure';
+import { useGetStationQuery, useListStationsQuery } from '@/store/api/stations';
+import { useAppSelector } from '@/store/hooks';
+import { useOnline } from './use-online';
+
+const REFRESH_MS = 120_000;
+
+interface Loading {
+  /** What is shown comes from the phone, and may be out of date. */
+  offline: boolean;
+  error: unknown;
+  retry: () => void;
+}
+
+function useLoading({ error, refetch }: { error?: unknown; refetch: () => unknown }): Loading {
+  const online = useOnline();
+  const offline = !online || (error !== undefined && failureOf(error).code === 'NO_REPLY');
+  return { offline, error, retry: () => void refetch() };
+}
+
+/** To about a kilometre: a small move asks nothing new, and the server learns no exact position. */
+export const roughly = ({ lat, lng }: Position): Position => ({
+  lat: Number(lat.toFixed(2)),
+  lng: Number(lng.toFixed(2)),
+});
+
+export interface StationsNear extends Loading {
+  /** Nearest first. Those seen before stand in until the server has answered. */
+  stations: Station[];
+  loading: boolean;
+}
+
+export function useStationsNear(
+  centre: Position | null,
+  limit: number,
+  { refresh = true } = {},
+): StationsNear {
+  const query = useListStationsQuery(centre ? { ...roughly(centre), limit } : skipToken, {
+    pollingInterval: refresh ? REFRESH_MS : 0,
+  });
+  const seen = useAppSelector((state) => state.seenStations.list);
+  const state = useLoading(query);
+  const stations = centre ? nearestFirst(query.currentData ?? seen, centre).slice(0, limit) : [];
+  return { ...state, stations, loading: query.isFetching && !query.currentData };
+}
+
+export function useStation(id: string): Loading & { station: Station | undefined } {
+  const query = useGetStationQuery(id, {
+    pollingInterval: REFRESH_MS,
+    skipPollingIfUnfocused: true,
+    refetchOnMountOrArgChange: true,
+  });
+  const seen = useAppSelector((state) => state.seenStations.list.find((station) => station.id === id));
+  return { ...useLoading(query), station: seen ?? query.currentData };
+}

@@ -1,0 +1,41 @@
+import type { ReceiptNotes } from '@petrol/contract';
+import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+
+export interface NoteEdit {
+  id: string;
+  receiptId: string;
+  notes: ReceiptNotes;
+  /** Why the server will not take it. It stays on the phone, and goes with the receipt's next edit. */
+  refusal?: string;
+}
+
+const initialState: { queue: NoteEdit[] } = { queue: [] };
+
+export const mergedNotes = (edits: NoteEdit[]): ReceiptNotes =>
+  edits.reduce<ReceiptNotes>((merged, { notes }) => ({ ...merged, ...notes }), {});
+
+/** Edits of receipt notes, oldest first, until the server has them. */
+export const unsentNotesSlice = createSlice({
+  name: 'unsentNotes',
+  initialState,
+  reducers: {
+    notesEdited: {
+      prepare: (receiptId: string, notes: ReceiptNotes) => ({ payload: { id: nanoid(), receiptId, notes } }),
+      reducer(state, { payload }: PayloadAction<NoteEdit>) {
+        const earlier = state.queue.filter(({ receiptId }) => receiptId === payload.receiptId);
+        const replaced = earlier.some(({ refusal }) => refusal) ? earlier : [];
+        const edit = { ...payload, notes: mergedNotes([...replaced, payload]) };
+        state.queue = [...state.queue.filter((queued) => !replaced.includes(queued)), edit];
+      },
+    },
+    editSent(state, { payload: { id } }: PayloadAction<NoteEdit>) {
+      state.queue = state.queue.filter((edit) => edit.id !== id);
+    },
+    editRefused(state, { payload }: PayloadAction<{ id: string; refusal: string }>) {
+      const edit = state.queue.find(({ id }) => id === payload.id);
+      if (edit) edit.refusal = payload.refusal;
+    },
+  },
+});
+
+export const { notesEdited, editSent, editRefused } = unsentNotesSlice.actions;
