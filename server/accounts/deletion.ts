@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../clock';
 import type { Context } from '../context';
 import { rowCodec } from '../database/columns';
 import type { Database } from '../database/database';
-import { approvals, paymentMethods, payments } from '../payments/tables';
+import { paymentMethods, payments } from '../payments/tables';
 import { receipts } from '../receipts/tables';
 import { claimDueRows } from '../work/claim';
 import { startWorker, type Worker } from '../work/worker';
@@ -89,7 +89,6 @@ export class AccountDeletion {
         .set({ ...NO_PROFILE, ...(unsettled === 0 && { eraseDueAt: null }) })
         .where(eq(users.id, userId));
       await eraseBelongings(transaction, userId, clock.now());
-      if (unsettled === 0) await transaction.delete(approvals).where(eq(approvals.userId, userId));
     });
     this.onMethodsRemoved();
   }

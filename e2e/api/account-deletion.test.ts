@@ -1,0 +1,87 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { HOUR, MINUTE, Scene, SECOND } from '../support/refuel-scene';
+import { readTables } from '../support/tables';
+import { until } from '../support/wait';
+import { startWorld, type World } from '../support/world';
+
+let world: World;
+beforeAll(async () => void (world = await startWorld()));
+afterAll(() => world.stop());
+
+const newScene = async () => new Scene(world, await world.addDriver(), await world.addStation());
+
+const unlinkCalls = (payer: string) =>
+  world.paypalCalls.filter((call) => call.request.method === 'DELETE' && call.payer === payer);
+
+test('deleting data signs out everywhere, erases the person and keeps the tax fields', async () => {
+  const scene = await newScene();
+  const { api, email, password, user } = scene.driver;
+  const bystander = await world.addDriver();
+  await bystander.api.ok('POST', '/feedback', { text: 'From someone who stays' });
+  const { token } = await world.guest().ok('POST', '/auth/login', { email, password });
+  const otherDevice = world.guest().with({ authorization: `Bearer ${token}` });
+
+  await scene.start();
+  const { receiptId } = await scene.reaches({ settled: true });
+  await until(() => scene.mailCount() === 1);
+  await api.ok('PATCH', `/receipts/${receiptId}`, {
+    mileageKm: 85_200,
+    vehicle: 'Private van',
+    note: 'Private trip',
+  });
+  await api.ok('POST', '/feedback', { text: 'Private opinion' });
+  await api.ok('POST', '/auth/reset', { email });
+  await scene.driver.openApproval(await scene.driver.linkGooglePay(), 'FUEL', 4000);
+  await otherDevice.ok('PATCH', '/me', { displayName: 'Private name' });
+
+  expect(await api.ok('DELETE', '/me')).toMatchObject({
+    id: user.id,
+    deletionRequestedAt: expect.any(String),
+  });
+  for (const device of [api, otherDevice]) expect((await device.call('GET', '/receipts')).status).toBe(401);
+  expect((await world.guest().call('POST', '/auth/login', { email, password })).status).toBe(401);
+  expect(await world.operator.ok('GET', '/operator/feedback')).toMatchObject([{ userId: bystander.user.id }]);
+  await until(() => unlinkCalls(email).length === 1);
+
+  expect(JSON.stringify(await readTables(world))).not.toMatch(new RegExp(`Private|${email}`));
+
+  world.clock.advance(25 * HOUR);
+  const tables = await readTables(world);
+  const naming = Object.keys(tables).filter((name) => tables[name].some((row) => row.user_id === user.id));
+  expect(naming.sort()).toEqual(['payments', 'sessions']);
+  expect(tables.users.find(({ id }) => id === user.id)).toMatchObject({ password_hash: null });
+  expect(tables.receipts).toMatchObject([
+    { user_id: null, mileage_km: null, gross_cents: 3250, vat_cents: 519 },
+  ]);
+  expect(await bystander.api.ok('GET', '/payment-methods')).toHaveLength(1);
+
+  const reborn = await world.signUp(email);
+  expect(reborn.user.id).not.toBe(user.id);
+  for (const list of ['/payment-methods', '/receipts', '/sessions', '/tickets'])
+    expect(await reborn.api.ok('GET', list)).toEqual([]);
+});
+
+test("a refuel under way is still paid, across a restart, and its receipt is nobody's", async () => {
+  const scene = await newScene();
+  const { api, email, user } = scene.driver;
+  const userRow = (tables) => tables.users.find(({ id }) => id === user.id);
+  await scene.startFuelling();
+  await api.ok('DELETE', '/me');
+
+  world.clock.advance(6 * MINUTE);
+  expect(userRow(await readTables(world))).toMatchObject({ email: null, erase_due_at: expect.any(String) });
+  expect(unlinkCalls(email)).toEqual([]);
+
+  scene.station.forecourt.returnNozzle(1);
+  await world.advanceUntil(SECOND, () => unlinkCalls(email).length === 1);
+  expect(scene.money()).toEqual(expect.arrayContaining(['hold 4000', 'capture 3250']));
+
+  world.clock.advance(6 * MINUTE);
+  const tables = await readTables(world);
+  expect(userRow(tables)).toMatchObject({ erase_due_at: null });
+  expect(tables.receipts.filter(({ source_id }) => source_id === scene.id)).toMatchObject([
+    { user_id: null, gross_cents: 3250 },
+  ]);
+  expect(JSON.stringify(tables)).not.toContain(email);
+  expect(scene.mailCount()).toBe(0);
+});
