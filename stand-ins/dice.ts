@@ -14,10 +14,10 @@ export class Dice {
   }
 
   chance(percent: number): boolean {
-    return this.between(1, 100) <= percent;
+    return this.between(1, 1_000_000) <= percent * 10_000;
   }
 
-  pick<Item>(items: readonly Item[]): Item {
+  pick<const Item>(items: readonly Item[]): Item {
     return items[this.between(0, items.length - 1)] as Item;
   }
 

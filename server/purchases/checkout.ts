@@ -1,16 +1,14 @@
 import type { Funding, PurchaseKind } from '@petrol/contract';
 import { createHash, randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '../clock';
 import type { Context } from '../context';
 import { type JsonRow, rowCodec } from '../database/columns';
 import { brokenConstraint, type Statement } from '../database/database';
 import { ApiError, invalidField, notFound } from '../http/api-error';
+import { APPROVAL_LASTS_MS } from '../payments/approvals';
 import type { Payment, Refusal } from '../payments/payment';
 import type { PaymentOrder } from '../payments/payment-rules';
 import { approvals } from '../payments/tables';
 import { paymentCodec } from './store';
-
-const APPROVAL_LASTS_MS = 30 * MINUTE_MS;
 
 export interface CheckoutRequest {
   userId: string;

@@ -62,6 +62,10 @@ export function paidWith({ payments }: Purchase): Payment | undefined {
   return first;
 }
 
+/** The payment for which this step issues the receipt, if it does. */
+export const newlyPaid = ({ before, after }: Change<Purchase>): Payment | undefined =>
+  before && paidWith(before) ? undefined : paidWith(after);
+
 export const earliest = (...times: (number | null | undefined)[]): number | null => {
   const time = Math.min(...times.map((each) => each ?? Infinity));
   return time === Infinity ? null : time;

@@ -114,12 +114,14 @@ export class PurchaseRunner<P extends Purchase, Event extends { type: string }> 
     let known = events.length > 0 ? this.remembered.get(id) : undefined;
     for (let tries = 0; tries < MOST_SAVE_TRIES; tries += 1) {
       const before = known ?? (await this.parts.store.load(id));
+      const wasRead = !known;
       known = undefined;
       this.remembered.delete(id);
       if (!before) return null;
       try {
         const after = await this.commit(before, events);
-        if (after) return after;
+        // Only a save proves that what we remembered was current.
+        if (after && (wasRead || after !== before)) return after;
       } catch (error) {
         const news = this.parts.explainConstraint?.(brokenConstraint(error) ?? '');
         if (!news) throw error;

@@ -7,7 +7,7 @@ import { type JsonRow, type RowCodec, rowCodec } from '../database/columns';
 import type { Database, Statement } from '../database/database';
 import type { Payment } from '../payments/payment';
 import { payments } from '../payments/tables';
-import { type Change, paidWith, type Purchase, type PurchaseStore } from './purchase';
+import { type Change, newlyPaid, paidWith, type Purchase, type PurchaseStore } from './purchase';
 
 /** What a receipt says was bought. */
 export interface ReceiptItem {
@@ -129,7 +129,8 @@ export class SqlPurchaseStore<P extends Purchase, Table extends PgTable> impleme
     return saved.length > 0;
   }
 
-  private partsOf({ before, after, trail }: Change<P>): Map<Part, string> {
+  private partsOf(change: Change<P>): Map<Part, string> {
+    const { before, after, trail } = change;
     const parts = new Map<Part, string>();
     const addRows = (part: Part, rows: unknown[]): void =>
       void (rows.length && parts.set(part, JSON.stringify(rows)));
@@ -145,11 +146,10 @@ export class SqlPurchaseStore<P extends Purchase, Table extends PgTable> impleme
     );
 
     const paid = paidWith(after);
-    const paidBefore = before && paidWith(before);
     const item = paid && this.shape.receiptItem(after);
     if (!item) return parts;
-    if (!paidBefore) parts.set(RECEIPT, JSON.stringify(this.receiptRow(paid, item)));
-    else if (paid.refundedAt !== paidBefore.refundedAt) parts.set(REFUND, paid.id);
+    if (newlyPaid(change)) parts.set(RECEIPT, JSON.stringify(this.receiptRow(paid, item)));
+    else if (changed.includes(paid) && paid.state === 'REFUNDED') parts.set(REFUND, paid.id);
     return parts;
   }
 

@@ -30,7 +30,7 @@ export function planMoney(draft: Refuel, now: number): void {
   for (const payment of draft.payments) {
     if (payment.state !== 'HELD' || payment.call) continue;
     if (due > 0 && isUsableHold(payment)) ask(payment, 'CAPTURE', due, now);
-    else if (!isRunning(draft)) ask(payment, 'VOID', 0, now);
+    else if (!isRunning(draft)) ask(payment, 'VOID', payment.amountCents, now);
   }
   if (isUnpaid(draft) && !draft.incidents.includes('SALE_AFTER_VOID'))
     openIncident(draft, 'CAPTURE_DECLINED');

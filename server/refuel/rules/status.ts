@@ -119,8 +119,7 @@ function recordSaleAgain(draft: Refuel, known: Sale, sale: Sale, now: number): v
 
 /** The first sale counts, whatever came before it, even an end. */
 export function recordSale(draft: Refuel, sale: Sale, now: number): void {
-  const known = draft.sale;
-  if (known && (known.cents > 0 || sale.cents === 0)) return recordSaleAgain(draft, known, sale, now);
+  if (draft.sale) return recordSaleAgain(draft, draft.sale, sale, now);
 
   Object.assign(draft, { sale, till: 'OPEN', heardAt: now });
   Object.assign(draft.dialogue, {
@@ -128,7 +127,6 @@ export function recordSale(draft: Refuel, sale: Sale, now: number): void {
     command: null,
     pauseUntil: now,
     lookAt: now,
-    clear: 'UNSENT',
   });
   if (sale.cents === 0) return endWithoutFuel(draft, 'NO_FUEL_TAKEN', now);
 
@@ -162,6 +160,8 @@ function passDeadline(draft: Refuel, now: number): void {
 }
 
 function abandon(draft: Refuel, now: number): void {
+  const { phase, fuelSeen } = draft.dialogue;
+  if (phase === 'LIVE' && !fuelSeen) openIncident(draft, 'PUMP_LEFT_OPEN');
   end(draft, 'FAILED', 'STATION_SILENT', now);
   draft.dialogue.phase = 'DONE';
   if (draft.till !== 'OPEN') return;
