@@ -55,6 +55,12 @@ export async function importFile(
       data,
       onUploadProgress: ({ loaded }) => (sent = loaded),
     })
+    .catch((error: Error) => {
+      // The server's advice names an HTTP header.
+      if (!charset && error.message.includes('charset'))
+        error.message += '\nHere that is --charset windows-1252.';
+      throw error;
+    })
     .finally(() => {
       clearInterval(ticker);
       progress.clear();

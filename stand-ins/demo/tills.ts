@@ -11,7 +11,8 @@ import { Saved } from './saved';
 
 const NETWORK = { seed: 1, count: 1560 };
 const PLACED_SEED = 2;
-const AT_ONCE = 32;
+/** The server stores what arrives together in one commit. */
+const AT_ONCE = 400;
 const SAVE_EVERY = 100;
 const FUEL_OF_CATEGORY: Partial<Record<string, Fuel>> = { ron95e5: 'E5', ron95e10: 'E10', diesel: 'DIESEL' };
 

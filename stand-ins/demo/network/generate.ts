@@ -1,6 +1,5 @@
 import type { Fuel, Position, SiteRequest } from '@petrol/contract';
-import { uniformInt } from 'pure-rand/distribution/uniformInt';
-import { mersenne } from 'pure-rand/generator/mersenne';
+import { Dice } from '../../dice';
 import { moved } from './moved';
 import { BERLIN, BRANDS, STREETS, type Town, TOWNS } from './places';
 
@@ -45,26 +44,6 @@ const WASHES = [
 
 const TYPICAL_E10_MILLS = 1789;
 const TOWN_BY_SHARE = TOWNS.flatMap((town) => Array<Town>(Math.ceil(town.size / 50)).fill(town));
-
-class Dice {
-  readonly #generator;
-
-  constructor(seed: number) {
-    this.#generator = mersenne(seed);
-  }
-
-  between(least: number, most: number): number {
-    return uniformInt(this.#generator, least, most);
-  }
-
-  pick<Item>(items: readonly Item[]): Item {
-    return items[this.between(0, items.length - 1)] as Item;
-  }
-
-  uuid(): string {
-    return 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => this.between(0, 15).toString(16));
-  }
-}
 
 function pricesAround(e10Mills: number, dieselGapCents: number): Record<Fuel, number> {
   return { E5: e10Mills + 60, E10: e10Mills, DIESEL: e10Mills - dieselGapCents * 10 };

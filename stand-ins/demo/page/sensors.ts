@@ -62,17 +62,8 @@ function fitRadio(app: AppWindow): void {
 }
 
 /** Gives a framed app the position and the network that the panel shows. The app cannot tell. */
-export function fitSensors({ target }: Event): AppWindow {
+export function fitSensors({ target }: Event): void {
   const app = (target as HTMLIFrameElement).contentWindow as AppWindow;
   fitReceiver(app);
   fitRadio(app);
-  return app;
-}
-
-/** The car's copy of the app starts from the phone's saved state, and must not write over it. */
-export function fitCar(event: Event): void {
-  const app = fitSensors(event);
-  sessionStorage.clear();
-  for (const [key, value] of Object.entries<string>(localStorage)) sessionStorage.setItem(key, value);
-  Object.defineProperty(app, 'localStorage', { value: app.sessionStorage });
 }
