@@ -124,7 +124,6 @@ export async function startWorld({ appDir, settings: extraSettings }: WorldOptio
   const stations: TestStation[] = [];
   const api = new Api(serverUrl);
   const operator = api.with({ authorization: `Bearer ${settings.OPERATOR_TOKEN}` });
-  let onlooker: Driver | undefined;
 
   const world: World = {
     url,
@@ -160,10 +159,7 @@ export async function startWorld({ appDir, settings: extraSettings }: WorldOptio
       const station = Object.assign(dialled, site, { heard });
       stations.push(station);
       await station.signedIn();
-      if (options.site === null) return station;
-      const stillSignedIn = onlooker && (await onlooker.api.call('GET', '/me')).status === 200;
-      if (!onlooker || !stillSignedIn) onlooker = await world.signUp();
-      await untilListed(onlooker.api, site);
+      if (options.site !== null) await untilListed(api, site);
       return station;
     },
     async addServer() {
