@@ -138,6 +138,38 @@ describe('fuelling', () => {
     await scene.pumpBecomes('FREE', SECOND);
   });
 
+  test('Case 14: a station that stays away for 48 h gets the hold voided, and its sale is then case 19', async () => {
+    const scene = await stage.scene();
+    await scene.startFuelling();
+    await scene.goOffline();
+    scene.fuel();
+    stage.world.clock.advance(48 * HOUR);
+    await scene.reaches({ status: 'FAILED', endReason: 'STATION_SILENT', ...VOIDED });
+    scene.station.plugIn();
+    await scene.reaches({ ...UNPAID, dueCents: 3250 });
+    await scene.incident('SALE_AFTER_VOID');
+    expect(scene.money()).toEqual(['hold 4000', 'void 4000']);
+  });
+
+  test('Case 14: `locked` alone voids nothing, since the sale may still come', async () => {
+    const scene = await stage.scene({ behaviour: { saleDelayMs: 8 * MINUTE } });
+    await scene.start();
+    await scene.reaches({ status: 'FUELLING' });
+    stage.world.clock.advance(5 * MINUTE);
+    await scene.sync();
+    expect(scene.money()).toEqual(['hold 4000']);
+    stage.world.clock.advance(3 * MINUTE);
+    await scene.reaches(PAID);
+  });
+
+  test('Case 14: nor does it at a standard station, where the fuelling itself was never seen', async () => {
+    const scene = await stage.scene({ standardOnly: true, behaviour: { saleDelayMs: 2 * MINUTE } });
+    await scene.start();
+    await until(() => scene.commands('PUMPSTATUS').length > 0);
+    await scene.reaches(PAID, 10 * SECOND);
+    expect(scene.money()).toEqual(['hold 4000', 'capture 3250']);
+  });
+
   test('Case 15: live figures that repeat or go back never lower the display, and only the sale is billed', async () => {
     const scene = await stage.scene();
     await scene.startFuelling({ flow: 'none' });
@@ -390,6 +422,31 @@ describe('settling', () => {
     await scene.reaches(PAID);
   });
 
+  test('Case 22: an unpaid sale that the station puts aside frees the pump and stays owed', async () => {
+    const scene = await declined();
+    scene.station.forecourt.deferSale(scene.id);
+    await scene.pumpBecomes('FREE', SECOND);
+    const next = scene.withDriver(await stage.world.addDriver());
+    await next.start();
+    await next.reaches(PAID);
+    expect(await scene.session()).toMatchObject(UNPAID);
+    await scene.pay('deferred');
+    await scene.reaches(PAID);
+  });
+
+  test('Case 22: a driver who pays at the till and in the app at once gets the second payment back', async () => {
+    const scene = await declined();
+    scene.fault({ operation: 'charge', effect: 'pending' });
+    const paying = scene.pay('both');
+    await until(() => scene.requestIds('charge').length > 0);
+    scene.station.forecourt.settleSale(scene.id, 'paid-at-till');
+    await scene.reaches({ till: 'PAID_AT_TILL' }, 2 * SECOND);
+    stage.world.paypal.settlePending();
+    await stage.world.advanceUntil(2 * SECOND, () => scene.money().at(-1) === 'refund 3250');
+    await scene.reaches({ settled: true, dueCents: 0 });
+    await paying;
+  });
+
   test('Case 22: a write-off clears the sale and frees the driver', async () => {
     const scene = await declined();
     stage.world.paypal.faults.clear();
@@ -430,6 +487,27 @@ describe('settling', () => {
     await scene.reaches({ till: 'PAID_AT_TILL', payment: { state: 'REFUNDED' }, settled: true }, SECOND);
     expect(scene.money()).toEqual(['hold 4000', 'capture 3250', 'refund 3250']);
     expect(await scene.receipts()).toMatchObject([{ refundedAt: expect.any(String) }]);
+  });
+
+  test('Case 23: a slow capture of a sale that was paid in the shop is refunded when it completes', async () => {
+    const scene = await stage.scene({ behaviour: { clear: 'paid-at-till' } });
+    scene.fault({ operation: 'capture', effect: 'pending' });
+    await scene.start();
+    await scene.reaches({ till: 'PAID_AT_TILL' }, 2 * SECOND);
+    stage.world.paypal.settlePending();
+    await scene.moneyBecomes(
+      ['hold 4000', 'capture-pending 3250', 'capture 3250', 'refund 3250'],
+      2 * SECOND,
+    );
+  });
+
+  test('Case 23: a refund that PayPal refuses is an incident, and is not shown as made', async () => {
+    const scene = await stage.scene({ behaviour: { clear: 'paid-at-till' } });
+    scene.fault({ operation: 'refund', effect: 'refuse' });
+    await scene.start();
+    await scene.incident('REFUND_REFUSED');
+    expect(await scene.session()).toMatchObject({ till: 'PAID_AT_TILL', payment: { state: 'CAPTURED' } });
+    expect(await scene.receipts()).toMatchObject([{ refundedAt: null }]);
   });
 
   test('a CLEAR whose answer is lost is repeated, and its 410 counts as done', async () => {

@@ -357,6 +357,46 @@ describe('releasing', () => {
     expect(scene.money()).toEqual(['hold 4000', 'void 4000']);
   });
 
+  test('Case 8: fuel taken at a pump that opened too late is an unpaid sale, not a silent charge', async () => {
+    const scene = await stage.scene({ behaviour: { releaseDelayMs: 5 * MINUTE } });
+    await scene.start();
+    await until(() => scene.commands('UNLOCKPUMP').length > 0);
+    stage.world.clock.advance(MINUTE);
+    await scene.reaches({ status: 'FAILED', ...VOIDED });
+    stage.world.clock.advance(4 * MINUTE);
+    await scene.reaches({ status: 'FINISHED', payment: { state: 'UNPAID' } });
+    await scene.incident('SALE_AFTER_VOID');
+    expect(scene.money()).toEqual(['hold 4000', 'void 4000']);
+  });
+
+  test('Case 9: a cancel before a slow pump has confirmed leaves it locked', async () => {
+    const scene = await stage.scene({ behaviour: { releaseDelayMs: 30 * SECOND, liftAfterMs: null } });
+    await scene.start();
+    await until(() => scene.commands('UNLOCKPUMP').length > 0);
+    await scene.cancel();
+    await scene.reaches({ status: 'CANCELLED', ...VOIDED }, 2 * SECOND);
+    const { ledger } = scene.station.forecourt;
+    await stage.world.advanceUntil(2 * SECOND, () => ledger.length >= 2);
+    expect(ledger.map(({ kind }) => kind)).toEqual(['unlock', 'lock']);
+  });
+
+  test('Case 9: a void is repeated until PayPal is known to have taken it', async () => {
+    const scene = await stage.scene();
+    await scene.startReleased();
+    const mend = scene.fault({ operation: 'void', effect: 'status', status: 503 });
+    await scene.cancel();
+    await stage.world.advanceUntil(SECOND, () => scene.requestIds('void').length > 2);
+    expect(await scene.session()).toMatchObject({
+      status: 'CANCELLED',
+      paymentPending: true,
+      settled: false,
+    });
+    scene.fault({ operation: 'void', effect: 'reset', applied: true, times: 1 });
+    mend();
+    await scene.moneyBecomes(['hold 4000', 'void 4000'], SECOND);
+    await scene.reaches({ ...VOIDED, settled: true }, SECOND);
+  });
+
   test('an unanswered release is not repeated: after a reconnect the pump is asked, and found open', async () => {
     const scene = await stage.scene({
       standardOnly: true,

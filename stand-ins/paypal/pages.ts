@@ -24,7 +24,7 @@ const STYLE = `
 function page(status: number, content: string): PageReply {
   const body = `<!doctype html><html lang="en"><meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1"><title>PayPal stand-in</title>
-    <style>${STYLE}</style><header>A stand-in for PayPal. No real money moves.</header><main>${content}</main></html>`;
+    <link rel="icon" href="data:,"><style>${STYLE}</style><header>A stand-in for PayPal. No real money moves.</header><main>${content}</main></html>`;
   return { status, body, headers: { 'content-type': 'text/html; charset=utf-8' } };
 }
 

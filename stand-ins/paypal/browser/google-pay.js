@@ -14,7 +14,7 @@ const cardsFor = (request) => {
 const cardRow = (card, checked) => {
   const row = element(
     'label',
-    'display:flex;gap:12px;align-items:center;min-height:48px;border-top:1px solid #e3e3e3',
+    'display:flex;gap:12px;align-items:center;min-height:36px;padding:6px 0;border-top:1px solid #e3e3e3',
   );
   const radio = element('input', 'width:20px;height:20px;margin:0;flex:none');
   Object.assign(radio, { type: 'radio', name: 'card', checked });
