@@ -1,13 +1,13 @@
-import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 
 /** 256 random bits, safe in a URL or a header. */
 export const newSecret = (): string => randomBytes(32).toString('base64url');
 
 /** For random secrets only: a password needs a slow hash. */
-export const hashSecret = (secret: string): string => createHash('sha256').update(secret).digest('hex');
+export const hashSecret = (secret: string): string => hash('sha256', secret);
 
-export const matchesHash = (secret: string, hash: string): boolean =>
-  timingSafeEqual(Buffer.from(hashSecret(secret)), Buffer.from(hash));
+export const matchesHash = (secret: string, stored: string): boolean =>
+  timingSafeEqual(Buffer.from(hashSecret(secret)), Buffer.from(stored));
 
 /** For values that could be guessed, such as an address: useless without the key. */
 export const keyedHash = (key: Buffer, ...parts: string[]): string =>

@@ -72,8 +72,17 @@ async function assemble(context: Context, onStop: OnStop): Promise<Api> {
   return api;
 }
 
+/** Names the setting to look at, for a failure that its value alone does not show. */
+const blame =
+  (setting: string) =>
+  (error: NodeJS.ErrnoException): never => {
+    const reason = error.message || error.code;
+    throw new Error(reason?.startsWith(setting) ? reason : `${setting}: ${reason}`, { cause: error });
+  };
+
 async function listen(api: Api, settings: Settings): Promise<string> {
-  const url = await api.listen({ host: settings.host, port: settings.port });
+  await api.ready();
+  const url = await api.listen({ host: settings.host, port: settings.port }).catch(blame('HOST and PORT'));
   const { port } = api.server.address() as AddressInfo;
   settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
   return url;
@@ -99,7 +108,8 @@ export async function startServer(
   }
 
   try {
-    const database = await openDatabase(settings.database, log);
+    const place = 'url' in settings.database ? 'DATABASE_URL' : 'DATA_DIR';
+    const database = await openDatabase(settings.database, log).catch(blame(place));
     onStop(() => database.close());
     const api = await assemble({ settings, clock, log, database }, onStop);
     onStop(() => api.close());
