@@ -118,8 +118,9 @@ test('every route of the server has a sample here', () => {
 });
 
 test('the OpenAPI document describes every route, and who may call it', () => {
-  for (const [route, { who }] of samples) {
-    if (route.startsWith('GET /pay/') || route === 'GET /openfsc') continue;
+  for (const [route, { who, body }] of samples) {
+    if (body) expect.soft(documented[route], route).toHaveProperty('requestBody');
+    if (route === 'GET /openfsc') continue;
     const security = who === 'anyone' ? [] : [{ [who === 'owner' ? 'driver' : who]: [] }];
     expect
       .soft(documented[route], route)

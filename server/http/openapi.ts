@@ -1,24 +1,32 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import { apiErrorSchema } from '@petrol/contract';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { version } from '../package.json';
 import type { Api } from './api';
 
+const schemaRegistry = z.registry<{ id: string }>().add(apiErrorSchema, { id: 'Error' });
+const toJsonSchemas = createJsonSchemaTransform({ schemaRegistry });
+
+/** A route with no schema for its body or reply moves a file or a page. */
 const describeRoute: SwaggerTransform = ({ schema, url, route, ...document }) => {
   const access = route.config?.access ?? 'guest';
+  const success = (schema?.response as object | undefined) ?? { 200: z.undefined() };
   const completed = {
     tags: [url.split('/')[1] ?? ''],
     security: access === 'guest' ? [] : [{ [access]: [] }],
+    ...(schema?.consumes && { body: z.string() }),
     ...schema,
-    response: { ...(schema?.response as object | undefined), default: apiErrorSchema },
+    response: { ...success, default: apiErrorSchema },
   };
-  return jsonSchemaTransform({ schema: completed, url, route, ...document });
+  return toJsonSchemas({ schema: completed, url, route, ...document });
 };
 
 /** Serves an OpenAPI document made from the schemas of every route that is added afterwards. */
 export async function describeRoutes(api: Api): Promise<void> {
   await api.register(swagger, {
     transform: describeRoute,
+    transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Petrol Station Payment', version },
