@@ -110,9 +110,9 @@ export class Panel implements TillWatcher {
     const [tag, method] = text.split(' ');
     const answersOneShown = method === 'OK' && this.link.some((line) => line.text.startsWith(`${tag} `));
     if (!answersOneShown && !TELLING_LINE.test(text)) return;
-    // Live figures replace each other, or they would push all else out of sight.
-    const earlier =
-      method === 'FLOW' && this.link[0]?.text.startsWith('* FLOW') ? this.link.slice(1) : this.link;
+    // Live figures and a status that is asked for again would push all else out of sight.
+    const earlier = this.link.filter((line) => method !== 'FLOW' || !line.text.startsWith('* FLOW'));
+    if (earlier.find((line) => !line.text.startsWith('* FLOW'))?.text === text) return;
     this.link = [{ fromStation: direction === 'said', text }, ...earlier].slice(0, ROWS_SHOWN);
   }
 

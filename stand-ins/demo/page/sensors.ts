@@ -17,14 +17,15 @@ function report(onPosition: PositionCallback, onError?: PositionErrorCallback | 
   onPosition({ coords, timestamp: Date.now() } as GeolocationPosition);
 }
 
-/** Calls `react` whenever `read` gives something new. */
-function onChange(read: () => unknown, react: () => void): void {
+/** Calls `react` whenever `read` gives something new, until the app is unloaded. */
+function onChange(app: AppWindow, read: () => unknown, react: () => void): void {
   let last = JSON.stringify(read());
-  subscribe(() => {
+  const unsubscribe = subscribe(() => {
     const now = JSON.stringify(read());
     if (now !== last) react();
     last = now;
   });
+  app.addEventListener('pagehide', unsubscribe);
 }
 
 function fitReceiver(app: AppWindow): void {
@@ -41,10 +42,11 @@ function fitReceiver(app: AppWindow): void {
     clearWatch: (id) => void watches.delete(id),
   };
   Object.defineProperty(app.navigator, 'geolocation', { value: geolocation });
-  app.addEventListener('pagehide', () => watches.clear());
   onChange(
+    app,
     () => [state.panel?.station.lat, state.panel?.station.lng, state.distanceM, state.locating],
-    () => watches.forEach((watch) => watch()),
+    // A receiver that loses its signal just falls silent, so the app must start without one to notice.
+    () => (state.locating === 'none' ? app.location.reload() : watches.forEach((watch) => watch())),
   );
 }
 
@@ -56,6 +58,7 @@ function fitRadio(app: AppWindow): void {
     open.call(this, method, state.phoneOnline ? url : NOWHERE, true);
   };
   onChange(
+    app,
     () => state.phoneOnline,
     () => app.dispatchEvent(new Event(state.phoneOnline ? 'online' : 'offline')),
   );

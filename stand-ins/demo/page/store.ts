@@ -38,8 +38,9 @@ export const state: PageState = {
 const listeners = new Set<() => void>();
 let actionsDone = 0;
 
-export function subscribe(listener: () => void): void {
+export function subscribe(listener: () => void): () => void {
   listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
 export function update(changes: Partial<PageState>): void {

@@ -11,7 +11,10 @@
   --amber: #fcd34d;
   --red: #fca5a5;
   font:
-    14px/1.4 system-ui,
+    14px/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
+    system-ui,
     sans-serif;
   scrollbar-color: #484848 transparent;
 }

@@ -93,7 +93,8 @@
 }
 .pump-state {
   display: flex;
-  flex: 0 0 178px;
+  flex: 0 0 168px;
+  min-width: 0;
   flex-direction: column;
   gap: 2px;
 }

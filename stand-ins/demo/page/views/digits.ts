@@ -1,6 +1,6 @@
 import { html, nothing, svg, type TemplateResult } from 'lit-html';
 
-const DIGIT_WIDTH = 30;
+const DIGIT_WIDTH = 33;
 const across = (y: number): string => `M3.5 ${y}l2.5-2.5h12l2.5 2.5-2.5 2.5h-12z`;
 const down = (x: number, y: number): string => `M${x} ${y}l2.5 2.5v12.5l-2.5 2.5-2.5-2.5v-12.5z`;
 /** Clockwise from the top, then the middle one. */
@@ -29,7 +29,7 @@ export function digits(label: string, decimal: string, width: number): TemplateR
     ${shown.map(
       (digit, place) => svg`<g transform="translate(${place * DIGIT_WIDTH + 2} 0) skewX(-6)">
         ${SEGMENTS.map((path, bit) => svg`<path d=${path} class=${((LIT[Number(digit)] ?? 0) >> bit) & 1 ? 'lit' : ''} />`)}
-        ${place === shown.length - places - 1 ? svg`<circle class="lit" cx="27" cy="41.6" r="2.4" />` : nothing}
+        ${place === shown.length - places - 1 ? svg`<circle class="lit" cx="28.3" cy="41" r="3" />` : nothing}
       </g>`,
     )}
   </svg>`;
