@@ -39,5 +39,5 @@ const useStyles = themedStyles((palette) => ({
     marginVertical: -SPACE.xs,
   },
   notch: { width: NOTCH, height: NOTCH, borderRadius: NOTCH / 2, backgroundColor: palette.screen },
-  tear: { flex: 1, borderWidth: 1, borderStyle: 'dashed', borderColor: palette.border },
+  tear: { flex: 1, borderWidth: 1, borderStyle: 'dashed', borderColor: palette.outline, opacity: 0.35 },
 }));

@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { PASSWORD_MIN_LENGTH, signInSchema, signUpSchema } from '@petrol/contract';
-import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { useEnter } from '@/hooks/use-enter';
 import { useTask } from '@/hooks/use-task';
-import { leaveEntry } from '@/navigation/moves';
-import { enter } from '@/store/account-actions';
-import { useAppDispatch } from '@/store/hooks';
 import { Button } from './button';
-import { FormField } from './field';
+import { EmailField } from './email-field';
 import { PasswordField } from './password-field';
 import { Screen } from './screen';
 
@@ -24,7 +22,7 @@ const WAYS = {
 
 export function CredentialsForm({ way }: { way: keyof typeof WAYS }): ReactElement {
   const { title, schema, other, otherLabel } = WAYS[way];
-  const dispatch = useAppDispatch();
+  const enter = useEnter();
   const navigation = useNavigation();
   const { run, busy, failure } = useTask();
   const { control, handleSubmit, setFocus, getValues } = useForm({
@@ -32,12 +30,7 @@ export function CredentialsForm({ way }: { way: keyof typeof WAYS }): ReactEleme
     defaultValues: { email: '', password: '' },
   });
 
-  const submit = handleSubmit(async (credentials) => {
-    const user = await run(() => dispatch(enter(way, credentials)));
-    // A refuel that was left running may have reopened over this screen already.
-    if (!user || !navigation.isFocused()) return;
-    navigation.dispatch(user.defaultPaymentMethodId ? leaveEntry : CommonActions.navigate('PaymentSetup'));
-  });
+  const submit = handleSubmit((credentials) => run(() => enter(way, credentials)));
 
   return (
     <Screen
@@ -45,15 +38,12 @@ export function CredentialsForm({ way }: { way: keyof typeof WAYS }): ReactEleme
       news={failure && { tone: 'danger', message: failure.message }}
       footer={<Button label={title} busy={busy} onPress={submit} />}
     >
-      <FormField
+      <EmailField
         control={control}
         name="email"
-        label="E-mail"
+
         hint={way === 'signUp' ? 'Your receipts go to this address.' : undefined}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
+
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />

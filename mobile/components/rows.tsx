@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, type Tone } from '@/theme';
 import { AppText } from './app-text';
 import { IconDisc, type IconName } from './icon';
+import { layout } from './layout';
 
 /** A line of a bill. */
 export function DetailRow({
@@ -37,9 +38,9 @@ interface IconRowProps {
 
 export function IconRow({ icon, tone, title, detail, children }: IconRowProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <View style={layout.row}>
       <IconDisc name={icon} tone={tone} />
-      <View style={styles.words}>
+      <View style={layout.words}>
         <AppText variant="strong">{title}</AppText>
         {detail ? (
           <AppText variant="small" colour="muted">
@@ -55,6 +56,4 @@ export function IconRow({ icon, tone, title, detail, children }: IconRowProps): 
 const styles = StyleSheet.create({
   detail: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.l },
   value: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  words: { flex: 1, gap: 2 },
 });

@@ -59,7 +59,7 @@ export function Screen({
           <View style={styles.corner}>
             {!isTab && <IconButton icon="arrow-back" label="Back" onPress={onBack ?? goBack} />}
           </View>
-          <AppText role="heading" variant="title" centred style={styles.fill}>
+          <AppText role="heading" variant="title" centred maxFontSizeMultiplier={1.3} style={styles.fill}>
             {title}
           </AppText>
           <View style={styles.corner}>{headerAction}</View>

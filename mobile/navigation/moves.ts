@@ -1,4 +1,9 @@
-import { CommonActions, type NavigationState, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationState,
+  type PartialState,
+  useNavigation,
+} from '@react-navigation/native';
 import type { RootParams } from './routes';
 
 type Reset = ReturnType<typeof CommonActions.reset>;
@@ -8,16 +13,21 @@ type Destination = {
 
 const ENTRY_SCREENS = ['Welcome', 'SignIn', 'SignUp', 'ResetPassword', 'PaymentSetup'];
 
-/** Makes the map the only screen, with the given ones over it. */
-export const fromMapTo = (...screens: Destination[]): Reset =>
-  CommonActions.reset({ index: screens.length, routes: [{ name: 'Tabs' }, ...screens] });
+/** Closes all that is over the tabs, and opens the given screens there. */
+export const fromMapTo =
+  (...screens: Destination[]) =>
+  (state: NavigationState): Reset => {
+    const tabs = state.routes.find(({ name }) => name === 'Tabs');
+    const routes = [tabs ?? { name: 'Tabs' }, ...screens] as PartialState<NavigationState>['routes'];
+    return CommonActions.reset({ index: screens.length, routes });
+  };
 
 /** Closes the screens of signing in and linking, which shows what the driver was doing before, or the map. */
 export function leaveEntry(state: NavigationState): Reset {
   const routes = state.routes.filter(({ name }) => !ENTRY_SCREENS.includes(name));
   return routes.length > 0
     ? CommonActions.reset({ ...state, routes, index: routes.length - 1 })
-    : fromMapTo();
+    : fromMapTo()(state);
 }
 
 /** Back, or to the map from a screen that a link opened. */

@@ -1,4 +1,11 @@
-import { fromDecimal, prepayCentsSchema } from '@petrol/contract';
+import {
+  affordableMillilitres,
+  fromDecimal,
+  FUEL_NAMES,
+  type FuelPrice,
+  prepayCentsSchema,
+  toThousandths,
+} from '@petrol/contract';
 import { z } from 'zod';
 
 /** At most two decimals: `40.000` could as well mean forty thousand. */
@@ -23,3 +30,8 @@ export function parsePrepay(text: string): PrepayAmount {
 }
 
 export const formatWholeEuros = (cents: number): string => `€${cents / 100}`;
+
+export function estimateWords(cents: number, { fuel, priceEurPerLitre }: FuelPrice): string {
+  const litres = Math.round(affordableMillilitres(cents, toThousandths(priceEurPerLitre)) / 1000);
+  return `About ${litres} litres of ${FUEL_NAMES[fuel]}`;
+}

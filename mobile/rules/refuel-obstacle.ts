@@ -45,7 +45,7 @@ const FIX_OBSTACLES: Record<Exclude<Fix['status'], 'PRECISE'>, Obstacle> = {
   DENIED: obstacle(
     'location-outline',
     'Allow your location',
-    'A pump opens only for someone who stands at the station. Your position is checked once and not stored.',
+    'A pump opens only for someone who stands at the station. Your position is not stored. If no question appears, allow it in the settings.',
     'ALLOW_POSITION',
   ),
   APPROXIMATE: obstacle(
@@ -115,7 +115,7 @@ export function obstacleOf({
   if (!online || pumpsError === 'NO_REPLY') {
     return obstacle(
       'cloud-offline-outline',
-      'Your phone is offline',
+      online ? 'No connection' : 'Your phone is offline',
       'Refuelling needs a connection. This screen carries on once there is one, or you can pay at the till.',
       'RETRY',
     );

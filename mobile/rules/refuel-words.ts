@@ -1,4 +1,4 @@
-import { type EndReason, formatEuros, METHOD_NAMES, type Session } from '@petrol/contract';
+import { type EndReason, formatEuros, formatLitres, METHOD_NAMES, type Session } from '@petrol/contract';
 import type { IconName } from '@/components/icon';
 import type { Tone } from '@/theme';
 import { stageOf } from './refuel-stage';
@@ -10,6 +10,9 @@ export interface Words {
   /** What happened, and what to do next. */
   message: string;
 }
+
+/** Spelt out, since a lone "l" reads like a 1. */
+export const litresWords = (litres: number): string => formatLitres(litres).replace(/l$/, 'litres');
 
 const say = (tone: Tone, icon: IconName, title: string, message: string): Words => ({
   tone,

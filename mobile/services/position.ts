@@ -9,7 +9,8 @@ export interface Fix {
   position: Position | null;
 }
 
-export const FIX_TIMEOUT_MS = 15_000;
+const FIX_TIMEOUT_MS = 15_000;
+const FRESH_FOR_MS = 30_000;
 /** Long enough for one screen to hand the receiver over to the next. */
 const HANDOVER_MS = 3000;
 
@@ -19,6 +20,7 @@ let stopReceiver: (() => void) | undefined;
 let stopWatchingForeground: (() => void) | undefined;
 let handover: ReturnType<typeof setTimeout> | undefined;
 let hasAsked = false;
+let readAtMs = 0;
 
 function publish(next: Fix): void {
   fix = next;
@@ -31,6 +33,7 @@ function restart(mayAsk: boolean): void {
   const timeout = setTimeout(() => publish({ ...fix, status: 'NO_FIX' }), FIX_TIMEOUT_MS);
   const stop = startReceiver(mayAsk, (reading) => {
     clearTimeout(timeout);
+    readAtMs = Date.now();
     publish(reading);
   });
   stopReceiver = () => {
@@ -57,9 +60,10 @@ export function subscribeToFix(listener: () => void): () => void {
   if (!stopReceiver) {
     restart(!hasAsked);
     hasAsked = true;
-    // The driver may come back from the phone's settings with another permission.
+    // The driver may come back somewhere else, or from the phone's settings with another permission.
     stopWatchingForeground = watchForeground((inFront) => {
-      if (inFront && fix.status !== 'PRECISE' && fix.status !== 'LOCATING') restart(false);
+      const good = fix.status === 'PRECISE' && Date.now() - readAtMs < FRESH_FOR_MS;
+      if (inFront && !good && fix.status !== 'LOCATING') restart(false);
     });
   }
   return () => {

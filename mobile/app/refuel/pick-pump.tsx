@@ -29,7 +29,7 @@ function PickPump({ station }: { station: Station }): ReactElement {
 
   const hint = pumps?.every(({ status }) => status !== 'FREE')
     ? 'No pump is free for the app just now. This list keeps itself up to date.'
-    : 'Tap the number shown on the pump beside your car.';
+    : 'Tap the number that is on your pump.';
   return (
     <Screen
       title={TITLE}
@@ -49,7 +49,7 @@ function PickPump({ station }: { station: Station }): ReactElement {
           onChoose={choose}
         />
       ) : (
-        <LoadingState rows={2} height={100} />
+        <LoadingState rows={2} height={112} />
       )}
     </Screen>
   );

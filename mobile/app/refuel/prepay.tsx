@@ -16,7 +16,7 @@ import { useHold } from '@/hooks/use-hold';
 import { useMethodChoice } from '@/hooks/use-method-choice';
 import { useRefuelGate } from '@/hooks/use-refuel-gate';
 import type { ScreenProps } from '@/navigation/routes';
-import { formatWholeEuros, parsePrepay } from '@/rules/prepay-amount';
+import { estimateWords, formatWholeEuros, parsePrepay } from '@/rules/prepay-amount';
 import { refusalWords } from '@/rules/refusal-words';
 import { priceOf } from '@/rules/stations';
 import { useAppSelector } from '@/store/hooks';
@@ -77,15 +77,14 @@ function Prepay({ station, pump }: { station: Station; pump: number }): ReactEle
     }
     return (
       <>
-        <AppText variant="small" colour="muted" centred>
-          {cents && method
-            ? `${formatEuros(cents)} is held on ${METHOD_NAMES[method.type]}`
-            : 'The amount is a hold'}
-          , and only what you fuel is charged.
-        </AppText>
+        {cents && method ? (
+          <AppText variant="smallStrong" centred maxFontSizeMultiplier={1.3}>
+            Hold {formatEuros(cents)} on {METHOD_NAMES[method.type]}
+          </AppText>
+        ) : null}
         <Button
           label={`Confirm pump ${pump}`}
-          icon="lock-open-outline"
+
           busy={waiting}
           disabled={!waiting && (!cents || obstacle !== null)}
           onPress={confirm}
@@ -101,8 +100,12 @@ function Prepay({ station, pump }: { station: Station; pump: number }): ReactEle
         stationName={station.name}
         label="Fuel up to"
         figure={cents ? formatWholeEuros(cents) : '€ –'}
+        note={cents && price ? estimateWords(cents, price) : undefined}
       />
-      <AmountPicker text={amountText} onChange={setAmountText} price={price} disabled={waiting} />
+      <AppText variant="small" colour="muted" centred>
+        This is a hold: only what you fuel is charged.
+      </AppText>
+      <AmountPicker text={amountText} onChange={setAmountText} disabled={waiting} />
       <MethodPicker {...methodChoice} disabled={waiting} />
     </Screen>
   );

@@ -43,7 +43,7 @@ export function WelcomeScreen(): ReactElement {
       </View>
       <View style={styles.words}>
         <AppText role="heading" variant="amount">
-          Fill up, and drive off.
+          Fill up. Drive off.
         </AppText>
         <AppText colour="muted">Pay from your car, exactly what the pump shows. No queue and no fee.</AppText>
       </View>

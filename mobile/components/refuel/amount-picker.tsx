@@ -1,38 +1,22 @@
-import {
-  affordableMillilitres,
-  formatUnitPrice,
-  FUEL_NAMES,
-  type FuelPrice,
-  PREPAY_MAX_CENTS,
-  PREPAY_MIN_CENTS,
-  PREPAY_PRESETS_CENTS,
-  toThousandths,
-} from '@petrol/contract';
+import { PREPAY_MAX_CENTS, PREPAY_MIN_CENTS, PREPAY_PRESETS_CENTS } from '@petrol/contract';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { formatWholeEuros, parsePrepay } from '@/rules/prepay-amount';
 import { SPACE } from '@/theme';
-import { AppText } from '../app-text';
 import { Chip } from '../chip';
 import { Field } from '../field';
 
 const isPreset = (cents: number | undefined): boolean =>
   PREPAY_PRESETS_CENTS.some((preset) => preset === cents);
 
-function litresWords(cents: number, { fuel, priceEurPerLitre }: FuelPrice): string {
-  const litres = Math.round(affordableMillilitres(cents, toThousandths(priceEurPerLitre)) / 1000);
-  return `About ${litres} litres of ${FUEL_NAMES[fuel]} at ${formatUnitPrice(priceEurPerLitre)}`;
-}
-
 interface Props {
   /** Whole euros, as a preset gave them or as they were typed. */
   text: string;
   onChange: (text: string) => void;
-  price: FuelPrice | undefined;
   disabled: boolean;
 }
 
-export function AmountPicker({ text, onChange, price, disabled }: Props): ReactElement {
+export function AmountPicker({ text, onChange, disabled }: Props): ReactElement {
   const { cents, error } = parsePrepay(text);
   const [typing, setTyping] = useState(!isPreset(cents));
 
@@ -72,11 +56,6 @@ export function AmountPicker({ text, onChange, price, disabled }: Props): ReactE
         returnKeyType="done"
         maxLength={12}
       />
-      {cents && price ? (
-        <AppText variant="small" colour="muted" style={styles.litres}>
-          {litresWords(cents, price)}
-        </AppText>
-      ) : null}
     </View>
   );
 }
@@ -85,5 +64,4 @@ const styles = StyleSheet.create({
   picker: { gap: SPACE.m },
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   preset: { flexGrow: 1, minHeight: 52, paddingHorizontal: SPACE.s },
-  litres: { marginTop: -6, marginHorizontal: SPACE.xs },
 });

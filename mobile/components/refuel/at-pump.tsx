@@ -1,7 +1,8 @@
-import { formatEuros, formatLitres, NOZZLE_DEADLINE_MS } from '@petrol/contract';
+import { formatEuros, NOZZLE_DEADLINE_MS } from '@petrol/contract';
 import type { ReactElement } from 'react';
 import { useNow } from '@/hooks/use-now';
 import { stageOf } from '@/rules/refuel-stage';
+import { litresWords } from '@/rules/refuel-words';
 import type { Followed } from '@/store/slices/refuels';
 import { Card } from '../card';
 import { IconRow } from '../rows';
@@ -11,7 +12,7 @@ const formatClock = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 function Display({ session, receivedAtMs }: Followed): ReactElement {
-  const { prepayCents, amountCents, litres } = session;
+  const { status, prepayCents, amountCents, litres } = session;
   const sinceReplyS = Math.max(0, Math.floor((useNow(500) - receivedAtMs) / 1000));
   const place = { pump: session.pumpNumber, stationName: session.stationName };
   const limit = `Limit ${formatEuros(prepayCents)}`;
@@ -19,33 +20,30 @@ function Display({ session, receivedAtMs }: Followed): ReactElement {
   if (stageOf(session) === 'READY' && session.secondsLeft !== null) {
     const seconds = Math.max(0, session.secondsLeft - sinceReplyS);
     return (
-      <PumpDisplay {...place} label="Time left" figure={formatClock(seconds)}>
-        <Gauge
-          label="Time left"
-          value={seconds * 1000}
-          max={NOZZLE_DEADLINE_MS}
-          from="to lift the nozzle"
-          to={limit}
-        />
+      <PumpDisplay {...place} label="Start within" figure={formatClock(seconds)} note={limit}>
+        <Gauge label="Time left" share={(seconds * 1000) / NOZZLE_DEADLINE_MS} />
       </PumpDisplay>
     );
   }
   if (amountCents === null || litres === null) {
-    return <PumpDisplay {...place} label="Fuel up to" figure={formatEuros(prepayCents)} />;
+    return (
+      <PumpDisplay
+        {...place}
+        label="Fuel up to"
+        figure={formatEuros(prepayCents)}
+        locked={status !== 'FUELLING'}
+      />
+    );
   }
   return (
     <PumpDisplay
       {...place}
-      label={session.status === 'FINISHED' ? 'Total' : 'So far'}
+      label={status === 'FINISHED' ? 'Total' : 'So far'}
       figure={formatEuros(amountCents)}
+      detail={litresWords(litres)}
+      note={limit}
     >
-      <Gauge
-        label="Share of your limit"
-        value={amountCents}
-        max={prepayCents}
-        from={formatLitres(litres)}
-        to={limit}
-      />
+      <Gauge label="Share of your limit" share={amountCents / prepayCents} />
     </PumpDisplay>
   );
 }

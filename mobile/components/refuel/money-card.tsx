@@ -1,8 +1,9 @@
-import { formatEuros, formatLitres, formatUnitPrice, METHOD_NAMES, type Session } from '@petrol/contract';
+import { formatEuros, formatUnitPrice, METHOD_NAMES, type Session } from '@petrol/contract';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '@/rules/german-time';
 import { moneyLines, moneyNotes } from '@/rules/refuel-money';
+import { litresWords } from '@/rules/refuel-words';
 import { SPACE } from '@/theme';
 import { AppText } from '../app-text';
 import { TicketCard } from '../card';
@@ -10,7 +11,7 @@ import { DetailRow } from '../rows';
 
 function fuelWords({ litres, productName, unitPrice }: Session): string | null {
   if (!litres) return null;
-  return `${formatLitres(litres)} ${productName ?? 'fuel'}${unitPrice ? ` at ${formatUnitPrice(unitPrice)}` : ''}`;
+  return `${litresWords(litres)} of ${productName ?? 'fuel'}${unitPrice ? ` at ${formatUnitPrice(unitPrice)}` : ''}`;
 }
 
 interface Props {

@@ -8,16 +8,36 @@ interface Props {
   stationName: string;
   label: string;
   figure: string;
+  /** Under the figure. */
+  detail?: string;
+  /** Beside the station's name. */
+  note?: string;
+  /** The pump is not open, so its number is not lime. */
+  locked?: boolean;
   children?: ReactNode;
 }
 
 /** The pump's number beside the one figure that matters now, light on dark like the pump's own display. */
-export function PumpDisplay({ pump, stationName, label, figure, children }: Props): ReactElement {
+export function PumpDisplay({
+  pump,
+  stationName,
+  label,
+  figure,
+  detail,
+  note,
+  locked,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.display}>
       <View style={styles.figures}>
-        <View accessible role="img" aria-label={`Pump ${pump}`} style={styles.plate}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Pump ${pump}`}
+          style={[styles.plate, locked && styles.locked]}
+        >
           <AppText variant="label" colour="onAccent">
             Pump
           </AppText>
@@ -32,75 +52,64 @@ export function PumpDisplay({ pump, stationName, label, figure, children }: Prop
           <AppText
             variant="display"
             colour="onBar"
-            numberOfLines={1}
-            adjustsFontSizeToFit
+
             style={styles.figure}
           >
             {figure}
           </AppText>
+          {detail ? (
+            <AppText variant="title" colour="onBar" style={styles.detail}>
+              {detail}
+            </AppText>
+          ) : null}
         </View>
       </View>
       {children}
-      <AppText variant="small" colour="onBarMuted">
-        {stationName}
-      </AppText>
+      <View style={styles.ends}>
+        <AppText variant="small" colour="onBarMuted">
+          {stationName}
+        </AppText>
+        <AppText variant="smallStrong" colour="onBar">
+          {note}
+        </AppText>
+      </View>
     </View>
   );
 }
 
-export function Gauge({
-  label,
-  value,
-  max,
-  from,
-  to,
-}: {
-  label: string;
-  value: number;
-  max: number;
-  from: string;
-  to: string;
-}): ReactElement {
+export function Gauge({ label, share }: { label: string; share: number }): ReactElement {
   const styles = useStyles();
-  const percent = Math.min(100, Math.round((100 * value) / max));
+  const percent = Math.min(100, Math.round(100 * share));
   return (
-    <View style={styles.gauge}>
-      <View
-        role="progressbar"
-        aria-label={label}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.level, { width: `${percent}%` }]} />
-      </View>
-      <View style={styles.ends}>
-        <AppText variant="title" colour="onBar">
-          {from}
-        </AppText>
-        <AppText variant="small" colour="onBarMuted">
-          {to}
-        </AppText>
-      </View>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.level, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   display: { gap: SPACE.m, padding: SPACE.l, borderRadius: RADIUS.card, backgroundColor: palette.bar },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.s },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
   plate: {
     minWidth: 76,
     alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: SPACE.s,
     paddingTop: SPACE.s,
     borderRadius: SPACE.l,
     backgroundColor: palette.accent,
   },
-  reading: { flexGrow: 1, alignItems: 'flex-end', maxWidth: '100%' },
+  locked: { backgroundColor: palette.onBarMuted },
+  reading: { flexGrow: 1, justifyContent: 'center', alignItems: 'flex-end', maxWidth: '100%' },
   figure: { fontSize: 44 },
-  gauge: { gap: SPACE.s, paddingTop: SPACE.xs },
+  detail: { textAlign: 'right', fontVariant: ['tabular-nums'] },
   track: { height: 10, borderRadius: 5, overflow: 'hidden', backgroundColor: palette.barTrack },
   level: { height: '100%', borderRadius: 5, backgroundColor: palette.accent },
   ends: {

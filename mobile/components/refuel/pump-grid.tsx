@@ -11,7 +11,7 @@ const STATUS_WORDS: Record<Pump['status'], string> = {
   IN_USE: 'In use',
   OUT_OF_ORDER: 'Out of order',
 };
-export const pumpStatusWords = (pump: Pump): string =>
+const pumpStatusWords = (pump: Pump): string =>
   pump.payAtTill ? 'Pay at the till' : STATUS_WORDS[pump.status];
 
 interface TileProps {
@@ -27,10 +27,11 @@ function PumpTile({ number, pump, enabled, chosen, onChoose }: TileProps): React
   const styles = useStyles();
   const available = enabled && pump?.status === 'FREE';
   const ticked = available && chosen;
-  const words = pump ? pumpStatusWords(pump) : 'Unknown';
+  const words = pump && pumpStatusWords(pump);
+
   return (
     <Touchable
-      aria-label={`Pump ${number}, ${words}`}
+      aria-label={`Pump ${number}, ${words ?? 'status not known'}`}
       disabled={!available}
       onPress={() => onChoose(number)}
       style={[
@@ -89,7 +90,7 @@ const useStyles = themedStyles((palette) => ({
   cell: { padding: GUTTER },
   tile: {
     flexGrow: 1,
-    minHeight: 100,
+    minHeight: 112,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACE.xs,
@@ -103,7 +104,6 @@ const useStyles = themedStyles((palette) => ({
     borderStyle: 'dashed',
     borderColor: palette.outline,
     backgroundColor: palette.screen,
-    opacity: 0.6,
   },
   chosen: { borderColor: palette.onAccent, backgroundColor: palette.accent },
   status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%' },

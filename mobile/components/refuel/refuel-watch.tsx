@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { fromMapTo } from '@/navigation/moves';
 import type { RootParams } from '@/navigation/routes';
-import { canStillChange, isAtPump, needsDriver, stageOf } from '@/rules/refuel-stage';
+import { canStillChange, isAtPump, stageOf } from '@/rules/refuel-stage';
 import { wordsFor } from '@/rules/refuel-words';
 import { buzz } from '@/services/haptics';
 import { api } from '@/store/api/base';
@@ -12,7 +12,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { type Followed, selectRefuels, selectUnansweredChoice, wantsAttention } from '@/store/slices/refuels';
 
 /** Polls one refuel whichever screen is open, and tells hand and ear when it moves on. */
-function Follower({ session }: Pick<Followed, 'session'>): null {
+function Follower({ session, receivedAtMs }: Followed): null {
   const dispatch = useAppDispatch();
   const stage = stageOf(session);
   useGetSessionQuery(session.id, {
@@ -21,19 +21,18 @@ function Follower({ session }: Pick<Followed, 'session'>): null {
     skipPollingIfUnfocused: true,
   });
 
-  const previous = useRef(stage);
+  // What the phone merely remembers from its last run is no news.
+  const isNews = useEffectEvent(() => Date.now() - receivedAtMs < POLL_MS);
   const tell = useEffectEvent(() => {
     const { title, message, tone } = wordsFor(session);
     AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
     if (stage === 'READY' || !isAtPump(stage)) buzz(tone === 'warning' || tone === 'danger' ? 'bad' : 'good');
   });
   useEffect(() => {
-    if (previous.current !== stage || needsDriver(stage)) tell();
-    previous.current = stage;
+    if (isNews()) tell();
   }, [stage]);
-
   useEffect(() => {
-    if (session.receiptId) dispatch(api.util.invalidateTags(['Receipts']));
+    if (session.receiptId && isNews()) dispatch(api.util.invalidateTags(['Receipts']));
   }, [dispatch, session.receiptId, session.payment.state]);
   return null;
 }
@@ -66,8 +65,8 @@ export function RefuelWatch({
 
   return (
     <>
-      {refuels.map(({ session }) => (
-        <Follower key={session.id} session={session} />
+      {refuels.map((refuel) => (
+        <Follower key={refuel.session.id} {...refuel} />
       ))}
     </>
   );

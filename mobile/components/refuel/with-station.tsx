@@ -1,6 +1,6 @@
 import type { Station } from '@petrol/contract';
 import type { ReactElement } from 'react';
-import { useGetStationQuery } from '@/store/api/stations';
+import { useStation } from '@/hooks/use-stations';
 import { Screen } from '../screen';
 import { ErrorState, LoadingState } from '../states';
 
@@ -11,9 +11,9 @@ interface Props {
 }
 
 export function WithStation({ stationId, title, children }: Props): ReactElement {
-  const { currentData: station, error, refetch } = useGetStationQuery(stationId);
+  const { station, error, retry } = useStation(stationId);
   if (station) return children(station);
   return (
-    <Screen title={title}>{error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}</Screen>
+    <Screen title={title}>{error ? <ErrorState error={error} onRetry={retry} /> : <LoadingState />}</Screen>
   );
 }

@@ -34,10 +34,10 @@ const axiosQuery: BaseQueryFn<string | Request, unknown, Failure> = async (
     })
     .catch(() => null);
 
-  if (currentToken() !== token) return { error: DRIVER_CHANGED };
-  // An error that is not in the API's shape is a proxy's, and says nothing about what the server did.
+  if (token && currentToken() !== token) return { error: DRIVER_CHANGED };
   if (!reply) return { error: NO_REPLY };
   if (reply.status < 300) return { data: reply.data };
+  // An error that is not in the API's shape is a proxy's, and says nothing about what the server did.
   const error = apiErrorSchema.safeParse(reply.data).data ?? NO_REPLY;
   if (token && error.code === 'UNAUTHORISED') dispatch(tokenRefused());
   return { error };
