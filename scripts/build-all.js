@@ -15,7 +15,9 @@ export async function buildAll() {
     say('Building the app for the browser…');
     const env = { NODE_ENV: 'production', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
     // With no address of its own, the app calls the origin that serves it.
-    npm(['run', 'export:web', '-w', 'mobile'], { ...env, EXPO_PUBLIC_API_URL: '', EXPO_NO_DOTENV: '1' });
+    npm(['run', 'export:web', '-w', 'mobile'], {
+      env: { ...env, EXPO_PUBLIC_API_URL: '', EXPO_NO_DOTENV: '1' },
+    });
   });
 
   const sources = [

@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
 import { cpSync, existsSync, readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { ROOT } from './project.js';
+import { ROOT, RUN_TIME_DEPENDENCIES } from './project.js';
 
 const FILE_BESIDE_MODULE = /new URL\(\s*'(\.\/[^']+)',\s*import\.meta\.url,?\s*\)/g;
 
@@ -19,9 +19,7 @@ function copyFilesReadAtRunTime(sources, folder) {
   }
 }
 
-/** The command, with every library in it but the package's `dependencies`, which hold native code or WebAssembly. */
 export async function bundleCommand(folder) {
-  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'));
   const { metafile } = await build({
     absWorkingDir: ROOT,
     entryPoints: { 'petrol-pay': 'cli/main.ts' },
@@ -33,7 +31,7 @@ export async function bundleCommand(folder) {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(dependencies),
+    external: Object.keys(RUN_TIME_DEPENDENCIES),
     banner: { js: PROVIDE_REQUIRE },
   });
   copyFilesReadAtRunTime(Object.keys(metafile.inputs), folder);
