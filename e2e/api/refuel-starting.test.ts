@@ -411,6 +411,20 @@ describe('releasing', () => {
     expect(scene.commands('UNLOCKPUMP')).toHaveLength(1);
   });
 
+  test('a slow release that spans a reconnect is not voided by the 412 to its repeat', async () => {
+    const scene = await stage.scene({ behaviour: { releaseDelayMs: 20 * SECOND, liftAfterMs: null } });
+    await scene.start();
+    await until(() => scene.commands('UNLOCKPUMP').length > 0);
+    scene.station.plugIn();
+    await until(() => scene.commands('UNLOCKPUMP').length > 1);
+    await scene.sync();
+    await stage.world.advanceUntil(2 * SECOND, () => scene.station.forecourt.pumps[0].status === 'free');
+    await scene.sync();
+    scene.fuel();
+    await scene.reaches(PAID);
+    expect(scene.money()).toEqual(['hold 4000', 'capture 3250']);
+  });
+
   test('a release that never arrived is sent again after a reconnect', async () => {
     const scene = await stage.scene({ behaviour: { release: 'ignore' } });
     await scene.start();

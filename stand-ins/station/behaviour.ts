@@ -5,7 +5,7 @@ export type Fill = { millilitres: number } | { cents: number };
 export interface Behaviour {
   /** `ignore` neither opens nor answers; `mute` opens and does not answer. */
   release: 'confirm' | 'refuse' | 'ignore' | 'mute';
-  /** The pump opens and answers this late, even if it was told to lock meanwhile. */
+  /** The pump opens and answers this late, even if it was told to lock meanwhile. A repeat meanwhile gets 412. */
   releaseDelayMs: number;
   /** Null waits for `liftNozzle`. */
   liftAfterMs: number | null;

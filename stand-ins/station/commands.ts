@@ -4,6 +4,7 @@ import type { Forecourt } from './forecourt';
 import type { PumpView } from './model';
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const PUMP_TAKEN = 'ERR 412 Pump is already locked on site';
 const DECIMAL = /^(0|[1-9]\d*)\.\d+$/;
 
 /** A command for one pump. `answer` takes `OK` or `ERR …`, and may be called late or never. */
@@ -11,13 +12,15 @@ export interface PumpCommand {
   forecourt: Forecourt;
   clock: Clock;
   tillMethod: string;
+  /** The sessions whose slow release is under way. */
+  opening: Set<string>;
   pump: PumpView;
   /** The arguments after the pump's number. */
   args: string[];
   answer: (verdict: string) => void;
 }
 
-export function unlockPump({ forecourt, clock, tillMethod, pump, args, answer }: PumpCommand): void {
+export function unlockPump({ forecourt, clock, tillMethod, opening, pump, args, answer }: PumpCommand): void {
   const [currency, credit = '', sessionId = '', method] = args;
   const creditCents = DECIMAL.test(credit) ? fromDecimal(credit, 2) : null;
   if (!creditCents || !UUID.test(sessionId) || !method) return answer('ERR 400 Bad request');
@@ -26,11 +29,12 @@ export function unlockPump({ forecourt, clock, tillMethod, pump, args, answer }:
 
   const { release, releaseDelayMs } = forecourt.behaviourOf(pump.number);
   if (release === 'ignore') return;
+  if (opening.has(sessionId)) return answer(PUMP_TAKEN);
+  opening.add(sessionId);
   const heardAt = clock.now();
   const open = (): void => {
-    if (release === 'refuse' || !forecourt.isIdle(pump.number)) {
-      return answer('ERR 412 Pump is already locked on site');
-    }
+    opening.delete(sessionId);
+    if (release === 'refuse' || !forecourt.isIdle(pump.number)) return answer(PUMP_TAKEN);
     forecourt.unlock(pump.number, { sessionId, creditCents }, heardAt, () => {
       if (release === 'confirm') answer('OK');
     });

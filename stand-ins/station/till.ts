@@ -42,6 +42,7 @@ export class Till {
   private link: Link | null = null;
   /** `LOCKEDPUMP` requests, repeated on each connection until they are answered. */
   private readonly unreportedAborts = new Set<string>();
+  private readonly opening = new Set<string>();
 
   constructor(private readonly options: TillOptions) {
     this.forecourt = new Forecourt(options, {
@@ -109,7 +110,7 @@ export class Till {
   }
 
   private serve(link: Link, tag: string, method: string, args: string[]): void {
-    const { forecourt } = this;
+    const { forecourt, opening } = this;
     const { clock, tillMethod = 'app' } = this.options;
     // A tag means nothing on a later connection.
     const answer = (verdict: string): void => {
@@ -149,7 +150,15 @@ export class Till {
       case 'LOCKPUMP':
       case 'CLEAR':
         if (!pump) return answer('ERR 404 Pump unknown');
-        return PUMP_COMMANDS[method]({ forecourt, clock, tillMethod, pump, args: args.slice(1), answer });
+        return PUMP_COMMANDS[method]({
+          forecourt,
+          clock,
+          tillMethod,
+          opening,
+          pump,
+          args: args.slice(1),
+          answer,
+        });
       default:
         return answer('ERR 405 Method unknown');
     }
