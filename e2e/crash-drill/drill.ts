@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Incident, Pump } from '@petrol/contract';
+import type { Incident, Pump, TrailEntry } from '@petrol/contract';
 import { audit, DialledStation, Dice, freePort, LOOPBACK, mailedReceipts } from '@petrol/stand-ins';
 import { startInbox, startPayPal, wallClock, type Violation } from '@petrol/stand-ins';
 import { Api } from '../support/api';
@@ -43,6 +43,19 @@ async function blockedPumps(lanes: Lane[]): Promise<string[]> {
     if (status !== 200 || body[pump - 1]?.status !== 'FREE') blocked.push(`${site.id}/${pump}`);
   }
   return blocked;
+}
+
+/** What a pump did last, and the server's trail of that session. */
+async function lastStory({ forecourt, pump }: Lane, operator: Api): Promise<string> {
+  const events = forecourt.ledger.filter((event) => event.pump === pump).slice(-6);
+  const path = `/operator/sessions/${events.at(-1)?.sessionId}/trail`;
+  const trail = await until(() => operator.call<TrailEntry[]>('GET', path));
+  return [
+    ...events.map(({ at, kind, sessionId }) => `${new Date(at).toISOString()} station: ${kind} ${sessionId}`),
+    ...(trail.status === 200 ? trail.body : [])
+      .slice(0, 80)
+      .map(({ at, source, text }) => `${at} ${source}: ${text}`),
+  ].join('\n');
 }
 
 export async function runDrill({ seed, refuels, kills, postgresUrl, onProgress }: Drill): Promise<Findings> {
@@ -102,8 +115,12 @@ export async function runDrill({ seed, refuels, kills, postgresUrl, onProgress }
     };
     async function play(lane: Lane, plan: Plan, delayMs: number): Promise<void> {
       await sleep(delayMs);
-      visits.push(await visit(lane, plan, paypal, pickServer));
-      idle.push(lane);
+      try {
+        visits.push(await visit(lane, plan, paypal, pickServer));
+        idle.push(lane);
+      } catch (cause) {
+        failures.push(new Error(`A refuel is stuck\n${await lastStory(lane, operator)}`, { cause }));
+      }
     }
 
     for (let kill = 1; kill <= kills; kill++) {
@@ -111,9 +128,7 @@ export async function runDrill({ seed, refuels, kills, postgresUrl, onProgress }
       await untilIdle(round.length);
       await until(() => stations.every(({ till }) => till.online));
       for (const plan of round) {
-        play(idle.shift() as Lane, plan, dice.between(0, 700)).catch((error: unknown) =>
-          failures.push(error),
-        );
+        void play(idle.shift() as Lane, plan, dice.between(0, 700));
       }
       underWay.push(lanes.length - idle.length);
       await killer.killAndRestart(dice.pick(servers), dice.between(1, aRound * EVENTS_A_REFUEL));

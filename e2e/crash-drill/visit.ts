@@ -8,7 +8,7 @@ import type { Site } from '../support/site';
 import type { Plan } from './plan';
 
 const POLL_MS = 400;
-const GIVE_UP_MS = 300_000;
+const GIVE_UP_MS = 90_000;
 
 /** A pump and the driver who uses it, for one refuel after another. */
 export interface Lane {
