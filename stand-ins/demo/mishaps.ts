@@ -90,7 +90,7 @@ const mishaps = {
   captureDeclined: {
     stage: 'Settling',
     label: 'Charge declined',
-    expect: 'The sale is unpaid. Pay it in the app, or with “Pay in the shop” on the pump.',
+    expect: 'The sale is unpaid. Pay it in the app, or with “Settle in the shop” on the pump.',
     paypal: [{ operation: 'capture', effect: 'refuse' }],
   },
   tillSilent: {
