@@ -179,7 +179,7 @@ test('a station stays silent for 48 hours, and reports its sale after that', asy
   await scene.goOffline();
   scene.fuel();
   const phone = await watch(scene);
-  await inspect(phone, 'station-lost', 'The station has lost its connection');
+  await inspect(phone, 'station-lost', 'The station has lost its connection', 'Proof of your hold');
   phones.world.clock.advance(10 * MINUTE);
   await ends(phone, 'station-silent', 'No word from the station', /Charged so far\s*€0\.00/);
   phones.world.clock.advance(48 * HOUR);

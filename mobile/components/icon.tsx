@@ -5,28 +5,17 @@ import { type Colour, type Tone, TONES, usePalette } from '@/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-/** Decoration only: the control or text beside it carries the meaning. */
-export function Icon({
-  name,
-  size = 22,
-  colour = 'text',
-}: {
+interface Props {
   name: IconName;
   size?: number;
-  colour?: Colour;
-}): ReactElement {
+}
+
+/** Decoration only: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 22, colour = 'text' }: Props & { colour?: Colour }): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[colour]} />;
 }
 
-export function IconDisc({
-  name,
-  size = 44,
-  tone = 'neutral',
-}: {
-  name: IconName;
-  size?: number;
-  tone?: Tone;
-}): ReactElement {
+export function IconDisc({ name, size = 44, tone = 'neutral' }: Props & { tone?: Tone }): ReactElement {
   const { ink, ground } = TONES[tone];
   const disc = { width: size, height: size, borderRadius: size / 2, backgroundColor: usePalette()[ground] };
   return (

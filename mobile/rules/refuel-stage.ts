@@ -56,8 +56,12 @@ const AT_THE_PUMP: Stage[] = ['RELEASING', 'READY', 'CANCELLING', 'CANCEL_WAITS_
 export const isAtPump = (stage: Stage): boolean => AT_THE_PUMP.includes(stage);
 export const isOwing = (stage: Stage): boolean => stage === 'UNPAID' || stage === 'PAYING';
 export const isCancellable = (stage: Stage): boolean => stage === 'RELEASING' || stage === 'READY';
-export const needsProof = (stage: Stage): boolean =>
-  stage === 'TILL_SILENT' || stage === 'TILL_REJECTED' || stage === 'STATION_SILENT';
+/** The station cannot vouch for the payment, so the driver shows the phone at the till. */
+export function needsProof(session: Session): boolean {
+  const stage = stageOf(session);
+  if (stage === 'FUELLING') return !session.stationOnline;
+  return stage === 'TILL_SILENT' || stage === 'TILL_REJECTED' || stage === 'STATION_SILENT';
+}
 /** The driver should not drive off or forget about it yet. */
 export const needsDriver = (stage: Stage): boolean =>
   isAtPump(stage) || isOwing(stage) || stage === 'CHARGING';

@@ -28,7 +28,7 @@ function noSaleWords({ endReason, failureReason, pumpNumber }: Session): Words {
       'neutral',
       'close',
       'Cancelled. Nothing was charged',
-      `You cancelled before any fuel was taken at pump ${pumpNumber}.`,
+      'You cancelled before any fuel was taken.',
     ),
     NOZZLE_TIMEOUT: say(
       'neutral',
@@ -106,7 +106,7 @@ export function wordsFor(session: Session): Words {
         'warning',
         'cloud-offline-outline',
         'Cancelling waits for the station',
-        'The station cannot be reached. Your hold stays until it confirms that no fuel was taken, for 48 hours at most.',
+        'The station cannot be reached. Your hold stays until it confirms that no fuel was taken, for 48 hours at most. If you took none, you need not wait here.',
       );
     case 'FUELLING':
       return say('accent', 'water', 'Fuelling', 'Hang up the nozzle when you are done.');

@@ -83,7 +83,7 @@ function Prepay({ station, pump }: { station: Station; pump: number }): ReactEle
           </AppText>
         ) : null}
         <Button
-          label={`Confirm pump ${pump}`}
+          label={waiting ? 'Confirming…' : `Confirm pump ${pump}`}
 
           busy={waiting}
           disabled={!waiting && (!cents || obstacle !== null)}

@@ -20,7 +20,7 @@ import { type Followed, stageSeen } from '@/store/slices/refuels';
 
 function pumpNews(session: Session, cancelFailed: boolean): News | null {
   const stage = stageOf(session);
-  if (stage === 'FUELLING' && (session.cancelTooLate || cancelFailed)) {
+  if (stage === 'FUELLING' && session.stationOnline && (session.cancelTooLate || cancelFailed)) {
     return {
       title: 'Too late to cancel',
       message: 'Fuel had begun to flow. You pay only for what you take.',
@@ -33,12 +33,13 @@ function pumpNews(session: Session, cancelFailed: boolean): News | null {
       message: 'Try again. If you take no fuel, the refuel ends by itself and nothing is charged.',
     };
   }
-  if (!session.stationOnline && isAtPump(stage) && stage !== 'CANCEL_WAITS_FOR_STATION') {
+  if (!session.stationOnline && isAtPump(stage)) {
     return {
       tone: 'warning',
       icon: 'cloud-offline-outline',
       title: 'The station has lost its connection',
-      message: 'Go by the pump’s own display. We charge only what it reports.',
+      message:
+        'Go by the pump’s own display. If this lasts once you have fuelled, show this screen at the till.',
     };
   }
   return null;
@@ -59,7 +60,7 @@ function Refuel({ refuel, reconnecting }: { refuel: Followed; reconnecting: bool
 
   const frame = { session, reconnecting };
   if (isOwing(stage)) return <UnpaidSale {...frame} />;
-  if (isAtPump(stage) || stage === 'CHARGING') {
+  if ((isAtPump(stage) && stage !== 'CANCEL_WAITS_FOR_STATION') || stage === 'CHARGING') {
     return (
       <RefuelFrame
         {...frame}
@@ -75,7 +76,7 @@ function Refuel({ refuel, reconnecting }: { refuel: Followed; reconnecting: bool
           )
         }
       >
-        <AtPump refuel={refuel} />
+        {needsProof(session) ? <MoneyCard session={session} /> : <AtPump refuel={refuel} />}
       </RefuelFrame>
     );
   }
@@ -93,7 +94,7 @@ function Refuel({ refuel, reconnecting }: { refuel: Followed; reconnecting: bool
   next.push({ label: 'Done', onPress: () => navigation.dispatch(fromMapTo()) });
   return (
     <RefuelFrame {...frame} footer={<WaysOut actions={next} />}>
-      <MoneyCard session={session} proof={needsProof(stage)} />
+      <MoneyCard session={session} />
     </RefuelFrame>
   );
 }

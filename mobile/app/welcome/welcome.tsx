@@ -25,8 +25,16 @@ export function WelcomeScreen(): ReactElement {
       }
       footer={
         <>
-          <Button label="Create account" onPress={() => navigation.navigate('SignUp')} />
-          <Button variant="secondary" label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <Button
+            variant={expired ? 'secondary' : 'primary'}
+            label="Create account"
+            onPress={() => navigation.navigate('SignUp')}
+          />
+          <Button
+            variant={expired ? 'primary' : 'secondary'}
+            label="Sign in"
+            onPress={() => navigation.navigate('SignIn')}
+          />
           <Button variant="quiet" label="Browse the map" onPress={() => navigation.dispatch(fromMapTo())} />
         </>
       }

@@ -29,7 +29,7 @@ function Display({ session, receivedAtMs }: Followed): ReactElement {
     return (
       <PumpDisplay
         {...place}
-        label="Fuel up to"
+        label={stageOf(session) === 'CANCELLING' ? 'Held' : 'Fuel up to'}
         figure={formatEuros(prepayCents)}
         locked={status !== 'FUELLING'}
       />

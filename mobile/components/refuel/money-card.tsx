@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatDateTime } from '@/rules/german-time';
 import { moneyLines, moneyNotes } from '@/rules/refuel-money';
+import { needsProof } from '@/rules/refuel-stage';
 import { litresWords } from '@/rules/refuel-words';
 import { SPACE } from '@/theme';
 import { AppText } from '../app-text';
@@ -14,15 +15,11 @@ function fuelWords({ litres, productName, unitPrice }: Session): string | null {
   return `${litresWords(litres)} of ${productName ?? 'fuel'}${unitPrice ? ` at ${formatUnitPrice(unitPrice)}` : ''}`;
 }
 
-interface Props {
-  session: Session;
-  /** Adds what the cashier needs to find the sale. */
-  proof: boolean;
-}
-
-export function MoneyCard({ session, proof }: Props): ReactElement {
+/** What became of the money. As a proof, it adds what the cashier needs to find the sale. */
+export function MoneyCard({ session }: { session: Session }): ReactElement {
+  const proof = needsProof(session);
   const sold = session.status === 'FINISHED';
-  const proofLabel = session.payment.state === 'CAPTURED' ? 'Proof of payment' : 'Payment is guaranteed';
+  const proofLabel = session.payment.state === 'CAPTURED' ? 'Proof of payment' : 'Proof of your hold';
   const head = (
     <View style={styles.head}>
       {proof && (
@@ -50,7 +47,7 @@ export function MoneyCard({ session, proof }: Props): ReactElement {
       {proof && (
         <AppText variant="small" colour="muted" centred selectable>
           {formatDateTime(session.endedAt ?? session.startedAt)} · {METHOD_NAMES[session.paymentMethodType]}
-          {'\n'}Sale {session.id}
+          {'\n'}Reference {session.id}
         </AppText>
       )}
     </View>

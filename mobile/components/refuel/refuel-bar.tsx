@@ -1,6 +1,7 @@
 import { formatEuros } from '@petrol/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { needsProof } from '@/rules/refuel-stage';
 import { wordsFor } from '@/rules/refuel-words';
 import { useAppSelector } from '@/store/hooks';
 import { selectRefuels, selectUnansweredChoice, wantsAttention } from '@/store/slices/refuels';
@@ -11,7 +12,7 @@ export function RefuelBar(): ReactElement | null {
   const navigation = useNavigation();
   const unanswered = useAppSelector(selectUnansweredChoice);
   const session = useAppSelector(selectRefuels).find(
-    (refuel) => wantsAttention(refuel) || (refuel.session.stationSilent && !refuel.session.settled),
+    (refuel) => wantsAttention(refuel) || (needsProof(refuel.session) && !refuel.session.settled),
   )?.session;
 
   if (unanswered) {

@@ -52,7 +52,7 @@ export function UnpaidSale({
       }
     >
       {!pending && <MethodPicker {...methodChoice} disabled={busy || unanswered !== undefined} />}
-      <MoneyCard session={session} proof={false} />
+      <MoneyCard session={session} />
     </RefuelFrame>
   );
 }
