@@ -1,6 +1,7 @@
 import { createTransport } from 'nodemailer';
 import { SECOND_MS } from '../clock';
 import type { Context } from '../context';
+import { isLoopback } from '../settings';
 
 export interface Mail {
   to: string;
@@ -22,6 +23,8 @@ export function createMailer({ settings }: Pick<Context, 'settings'>): Mailer {
   const transport = createTransport(
     {
       url: settings.smtpUrl,
+      // Otherwise smtp:// only tries STARTTLS, and sends passwords and codes in the clear without it.
+      requireTLS: !isLoopback(new URL(settings.smtpUrl).hostname),
       pool: true,
       maxConnections: MAIL_CONNECTIONS,
       maxMessages: 1000,
