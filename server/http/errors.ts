@@ -30,6 +30,8 @@ const bodyOf = ({ code, message, fields }: ApiError): string =>
 function send(reply: FastifyReply, error: ApiError): void {
   reply.request.refusalCode = error.code;
   if (error instanceof TooOftenError) reply.header('retry-after', error.retryAfterSeconds);
+  // Closing on a body that is still arriving resets the connection, and the sender never reads why.
+  if (error.code === 'TOO_LARGE') reply.removeHeader('connection');
   void reply.code(ERROR_STATUS[error.code]).type(JSON_TYPE).send(bodyOf(error));
 }
 
