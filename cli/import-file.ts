@@ -1,27 +1,29 @@
 import { type ImportResult, importResultSchema } from '@petrol/contract';
 import { readFile } from 'node:fs/promises';
 import type { OperatorApi } from './operator-api';
-import { counted, printJson, printLine, Progress } from './terminal';
+import { counted, printJson, printLine, printQuoted, Progress } from './terminal';
 
-const REASONS_SHOWN = 20;
+const KINDS_SHOWN = 20;
 const LINES_SHOWN = 20;
 
+/** Reasons that differ only in an id or a figure are one kind, shown by its first row. */
 function printSkipped(skipped: ImportResult['skipped']): void {
-  const linesByReason = new Map<string, number[]>();
+  const kinds = new Map<string, { reason: string; lines: number[] }>();
   for (const { line, reason } of skipped) {
-    const lines = linesByReason.get(reason) ?? [];
-    lines.push(line);
-    linesByReason.set(reason, lines);
+    const pattern = reason.replace(/\S*\d\S*/g, '');
+    const kind = kinds.get(pattern) ?? { reason, lines: [] };
+    kind.lines.push(line);
+    kinds.set(pattern, kind);
   }
-  const commonestFirst = [...linesByReason].sort(([, a], [, b]) => b.length - a.length);
+  const commonestFirst = [...kinds.values()].sort((a, b) => b.lines.length - a.lines.length);
 
   let shown = 0;
-  for (const [reason, lines] of commonestFirst.slice(0, REASONS_SHOWN)) {
-    const more = lines.length > LINES_SHOWN ? ` and ${lines.length - LINES_SHOWN} more` : '';
-    printLine(
-      `  ${reason}: line${lines.length > 1 ? 's' : ''} ${lines.slice(0, LINES_SHOWN).join(', ')}${more}`,
-    );
-    shown += Math.min(lines.length, LINES_SHOWN);
+  for (const { reason, lines } of commonestFirst.slice(0, KINDS_SHOWN)) {
+    const listed = lines.slice(0, LINES_SHOWN);
+    const more = lines.length > listed.length ? ` and ${lines.length - listed.length} more` : '';
+    printLine(`  Line ${listed[0]}: ${reason}`);
+    if (lines.length > 1) printQuoted(`Likewise: ${listed.slice(1).join(', ')}${more}`);
+    shown += listed.length;
   }
   if (shown < skipped.length) printLine('Add --json to list every skipped row. Importing again is safe.');
 }

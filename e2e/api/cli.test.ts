@@ -65,7 +65,7 @@ describe('the operator’s commands', () => {
     const { id } = stations[0];
     const withBadRow = `${stationsCsv(stations)}lost,Nowhere,,Weg,1,10115,Berlin,0,0,{}\n`;
     const imported = await run(['import', 'stations', saved('stations.csv', withBadRow)]);
-    expect(imported.stdout).toMatch(/^Imported 3 rows and skipped 1\.\n {2}.+: line 5\n$/);
+    expect(imported.stdout).toMatch(/^Imported 3 rows and skipped 1\.\n {2}Line 5: .+\n$/);
 
     const prices = saved('prices.csv', pricesCsv(stations, new Date(world.clock.now())));
     const seller = ['--seller', 'Tank GmbH', '--address', 'Weg 1, Berlin'];
@@ -96,6 +96,11 @@ describe('the operator’s commands', () => {
     });
     await run(['import', 'stations', file, '--charset', 'windows-1252']);
     expect(await world.guest().ok('GET', `/stations/${station.id}`)).toMatchObject({ city: 'München' });
+  });
+
+  test('say that a file is too large', async () => {
+    const { stderr } = await run(['import', 'prices', saved('huge.csv', Buffer.alloc(65 * 1024 * 1024))]);
+    expect(stderr).toContain('The body is larger than');
   });
 
   test('follow an incident from its trail to its refund and the sales file', async () => {

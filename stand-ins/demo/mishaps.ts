@@ -107,7 +107,7 @@ const mishaps = {
   },
   paidTwice: {
     stage: 'Settling',
-    label: 'Also paid in the shop',
+    label: 'Paid twice',
     expect: 'The server sees that the shop took the money too, and refunds its own charge.',
     station: { clear: 'paid-at-till' },
   },

@@ -1,4 +1,4 @@
-import { PREPAY_MAX_CENTS, type Station } from '@petrol/contract';
+import { distanceM, PREPAY_MAX_CENTS, REFUEL_RADIUS_M, type Station } from '@petrol/contract';
 import type { Inbox } from '../mail/inbox';
 import type { PayPal } from '../paypal/paypal';
 import { LIFELIKE } from '../station/behaviour';
@@ -101,14 +101,17 @@ export class Panel implements TillWatcher {
     }
   }
 
-  onPump(stationId: string, pump: PumpView): void {
-    if (stationId === this.station.id && pump.status === 'free') this.watchedPump = pump.number;
+  onPump(stationId: string, { number, status }: PumpView): void {
+    if (status !== 'free') return;
+    if (stationId === this.station.id) this.watchedPump = number;
+    else this.followToNeighbour(stationId, number).catch(() => undefined);
   }
 
   onLine(stationId: string, direction: 'heard' | 'said', text: string): void {
     if (stationId !== this.station.id) return;
     const [tag, method] = text.split(' ');
-    const answersOneShown = method === 'OK' && this.link.some((line) => line.text.startsWith(`${tag} `));
+    const request = this.link.find((line) => line.text.startsWith(`${tag} `));
+    const answersOneShown = method === 'OK' && request && !request.text.endsWith(' OK');
     if (!answersOneShown && !TELLING_LINE.test(text)) return;
     // Live figures and a status that is asked for again would push all else out of sight.
     const earlier = this.link.filter((line) => method !== 'FLOW' || !line.text.startsWith('* FLOW'));
@@ -150,6 +153,13 @@ export class Panel implements TillWatcher {
     this.link = [];
     this.wash = null;
     this.whereabouts.write(stationId);
+  }
+
+  /** Where two stations are within reach, the driver may have chosen the other. */
+  private async followToNeighbour(stationId: string, pump: number): Promise<void> {
+    if (distanceM(this.station, await this.parts.operator.station(stationId)) > 2 * REFUEL_RADIUS_M) return;
+    await this.travel(stationId);
+    this.watchedPump = pump;
   }
 
   private async showAtWash(shown: string): Promise<void> {

@@ -108,7 +108,7 @@
 }
 .meter {
   display: grid;
-  flex: 1 1 320px;
+  flex: 1 1 300px;
   grid-template-columns: 10fr 7fr 4.6fr;
   align-items: end;
   gap: 16px;

@@ -2,7 +2,7 @@ main {
   display: grid;
   grid-template:
     'phone header header' auto 'phone stage records' minmax(0, 1fr) / 410px minmax(0, 1fr)
-    minmax(250px, 300px);
+    clamp(230px, 100vw - 1110px, 300px);
   gap: 12px;
   max-width: 1500px;
   height: min(100vh, 930px);
