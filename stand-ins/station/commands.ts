@@ -29,7 +29,7 @@ export function unlockPump({ forecourt, clock, tillMethod, opening, pump, args, 
 
   const { release, releaseDelayMs } = forecourt.behaviourOf(pump.number);
   if (release === 'ignore') return;
-  if (opening.has(sessionId)) return answer(PUMP_TAKEN);
+  if (opening.has(sessionId) || !forecourt.isIdle(pump.number)) return answer(PUMP_TAKEN);
   opening.add(sessionId);
   const heardAt = clock.now();
   const open = (): void => {

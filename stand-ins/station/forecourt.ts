@@ -1,6 +1,6 @@
-import { affordableMillilitres, fuelCostCents } from '@petrol/contract';
 import type { Clock } from '../clock';
-import { LIFELIKE, type Behaviour, type Fill } from './behaviour';
+import { LIFELIKE, type Behaviour } from './behaviour';
+import { meterAt } from './meter';
 import { USUAL_PRODUCTS } from './model';
 import type { Meter, Product, PumpStatus, PumpView, Release, Sale, StationEvent, StationFact } from './model';
 
@@ -32,17 +32,6 @@ interface Pump {
   meter: Meter | null;
   behaviour: Behaviour;
   cancelTimer: (() => void) | null;
-}
-
-function meterAt(product: Product, fill: Fill, limitCents: number): Meter {
-  const { id: productId, priceMills } = product;
-  const wantedCents = 'cents' in fill ? fill.cents : fuelCostCents(fill.millilitres, priceMills);
-  if ('millilitres' in fill && wantedCents <= limitCents) {
-    return { productId, priceMills, millilitres: fill.millilitres, cents: wantedCents };
-  }
-  const cents = Math.min(wantedCents, limitCents);
-  const millilitres = Math.round(affordableMillilitres(cents, priceMills) / 10) * 10;
-  return { productId, priceMills, millilitres, cents };
 }
 
 /** The pumps, their sales and the people at them. It carries on whether or not the till is connected. */
