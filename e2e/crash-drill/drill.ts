@@ -16,6 +16,7 @@ const PUMPS_A_STATION = 5;
 /** Refuels that a kill has held up keep their lanes while later rounds go on. */
 const ROUNDS_OF_LANES = 4;
 const EVENTS_A_REFUEL = 5;
+/** Counted from the last kill, since a server that has just started lets no deadline pass. */
 const SETTLE_WITHIN_MS = 180_000;
 
 export interface Drill {
@@ -105,6 +106,8 @@ export async function runDrill({ seed, refuels, kills, postgresUrl, onProgress }
     await Promise.all(servers.map((server) => server.start()));
     while (lanes.length < aRound * ROUNDS_OF_LANES) await addStation();
 
+    let lastKillAt = Date.now();
+    const isOverdue = (): boolean => Date.now() > lastKillAt + SETTLE_WITHIN_MS;
     const idle = [...lanes];
     const visits: Visit[] = [];
     const underWay: number[] = [];
@@ -116,7 +119,7 @@ export async function runDrill({ seed, refuels, kills, postgresUrl, onProgress }
     async function play(lane: Lane, plan: Plan, delayMs: number): Promise<void> {
       await sleep(delayMs);
       try {
-        visits.push(await visit(lane, plan, paypal, pickServer));
+        visits.push(await visit(lane, plan, { paypal, pickServer, isOverdue }));
         idle.push(lane);
       } catch (cause) {
         failures.push(new Error(`A refuel is stuck\n${await lastStory(lane, operator)}`, { cause }));
@@ -132,12 +135,13 @@ export async function runDrill({ seed, refuels, kills, postgresUrl, onProgress }
       }
       underWay.push(lanes.length - idle.length);
       await killer.killAndRestart(dice.pick(servers), dice.between(1, aRound * EVENTS_A_REFUEL));
+      lastKillAt = Date.now();
       onProgress(kill, visits.length);
     }
     await untilIdle(lanes.length);
 
     // Mail, and the voids of holds that no driver saw, can lag behind the last session.
-    for (const lastChanceAt = Date.now() + SETTLE_WITHIN_MS; ; await sleep(2000)) {
+    for (; ; await sleep(2000)) {
       const incidents = await operator.ok<Incident[]>('GET', '/operator/incidents?all=true');
       const violations = audit({
         incidents,
@@ -146,8 +150,7 @@ export async function runDrill({ seed, refuels, kills, postgresUrl, onProgress }
         receipts: mailedReceipts(inbox.mails),
       });
       const findings = { visits, underWay, incidents, violations, blockedPumps: await blockedPumps(lanes) };
-      if (violations.length + findings.blockedPumps.length === 0 || Date.now() > lastChanceAt)
-        return findings;
+      if (violations.length + findings.blockedPumps.length === 0 || isOverdue()) return findings;
     }
   } finally {
     for (const station of stations) station.unplug();

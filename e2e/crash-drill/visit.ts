@@ -8,7 +8,6 @@ import type { Site } from '../support/site';
 import type { Plan } from './plan';
 
 const POLL_MS = 400;
-const GIVE_UP_MS = 90_000;
 
 /** A pump and the driver who uses it, for one refuel after another. */
 export interface Lane {
@@ -16,6 +15,12 @@ export interface Lane {
   site: Site;
   forecourt: Forecourt;
   pump: number;
+}
+
+export interface Surroundings {
+  paypal: PayPal;
+  pickServer(): string;
+  isOverdue(): boolean;
 }
 
 export interface Visit {
@@ -29,16 +34,13 @@ export interface Visit {
 export async function visit(
   lane: Lane,
   plan: Plan,
-  paypal: PayPal,
-  pickServer: () => string,
+  { paypal, pickServer, isOverdue }: Surroundings,
 ): Promise<Visit> {
-  const giveUpAt = Date.now() + GIVE_UP_MS;
   const refusals: string[] = [];
   let last: Reply<Session> | undefined;
 
   async function pause(): Promise<void> {
-    if (Date.now() > giveUpAt)
-      throw new Error(`"${plan.story}" never settled: ${JSON.stringify(last?.body)}`);
+    if (isOverdue()) throw new Error(`"${plan.story}" never settled: ${JSON.stringify(last?.body)}`);
     await sleep(POLL_MS);
   }
 
