@@ -1,5 +1,14 @@
 import { once } from 'node:events';
 
+const PARENT_CHECK_MS = 250;
+
+/** npm passes a signal to the shell that runs its script, which may just die and leave this process behind. */
+function whenLeftByNpm(react: () => void): void {
+  if (!['start', 'serve'].includes(process.env.npm_lifecycle_event ?? '')) return;
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && react(), PARENT_CHECK_MS).unref();
+}
+
 /** Starts a service and closes it on SIGTERM or SIGINT. A start that takes long should heed `signal`. */
 export async function runUntilStopped(
   start: (signal: AbortSignal) => Promise<{ close(): Promise<void> }>,
@@ -8,6 +17,7 @@ export async function runUntilStopped(
   const { signal } = stopping;
   // The handlers stay, as Ctrl-C under npm arrives twice: from the terminal, and passed on.
   for (const name of ['SIGTERM', 'SIGINT']) process.on(name, () => stopping.abort());
+  whenLeftByNpm(() => stopping.abort());
   const stopped = once(signal, 'abort');
   try {
     const service = await start(signal);
