@@ -44,7 +44,8 @@ export class Panel implements TillWatcher {
   static async open(parts: PanelParts): Promise<Panel> {
     const { folder, tills, operator } = parts;
     const whereabouts = new Saved<string>(folder, 'whereabouts');
-    const stationId = [whereabouts.read(), tills.homeId].find((id) => id && tills.find(id)) ?? tills.homeId;
+    const lastId = whereabouts.read();
+    const stationId = lastId && tills.find(lastId) ? lastId : tills.homeId;
     return new Panel(parts, whereabouts, await operator.station(stationId));
   }
 

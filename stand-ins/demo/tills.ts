@@ -37,7 +37,6 @@ export class Tills {
   private readonly dialled = new Map<string, DialledStation>();
   private readonly openRefuels: OpenRefuels;
   private behaviour = LIFELIKE;
-  readonly homeId = this.network[0].id;
   watcher: TillWatcher | undefined;
 
   constructor(
@@ -52,6 +51,14 @@ export class Tills {
   get counts(): { connected: number; total: number } {
     const connected = [...this.dialled.values()].filter(({ till }) => till.online).length;
     return { connected, total: this.setUps.size };
+  }
+
+  /** The first station of the network whose till is still the demo's. */
+  get homeId(): string {
+    const home = this.network.find(({ id }) => this.dialled.has(id));
+    if (!home)
+      throw new Error(`The server knows no key in ${this.saved.path}. Delete its folder to start afresh.`);
+    return home.id;
   }
 
   find(stationId: string): { station: DialledStation; key: StationKey } | undefined {
