@@ -46,6 +46,11 @@ const schedules = new LRUCache<string, Schedule>({
 /** Most stations keep the same hours as many others, and share one copy. */
 export const scheduleOf = (hoursJson: string): Schedule => schedules.memo(hoursJson);
 
+const texts = new LRUCache<string, string>({ max: 50_000, memoMethod: (text) => text });
+
+/** One copy of a text that many stations have, such as a brand or a town. */
+export const shared = (text: string): string => texts.memo(text);
+
 export function keepNewerPrice(prices: Listing['prices'], fuel: Fuel, price: Price): void {
   if (price.updatedAt >= (prices[fuel]?.updatedAt ?? -Infinity)) prices[fuel] = price;
 }
@@ -54,11 +59,14 @@ export const noPrices = (): Listing['prices'] => ({ E5: null, E10: null, DIESEL:
 
 function soldPrices({ id, prices }: Listing): FuelPrice[] {
   const sold: FuelPrice[] = [];
+  let time = { ms: NaN, iso: '' };
   for (const fuel of FUELS) {
     const price = prices[fuel];
     if (!price?.priceMills) continue;
+    // Writing a time out is slow, and a station's prices mostly share one.
+    if (time.ms !== price.updatedAt) time = { ms: price.updatedAt, iso: toIso(price.updatedAt) };
     const priceEurPerLitre = fromThousandths(price.priceMills);
-    sold.push({ stationId: id, fuel, priceEurPerLitre, updatedAt: toIso(price.updatedAt) });
+    sold.push({ stationId: id, fuel, priceEurPerLitre, updatedAt: time.iso });
   }
   return sold;
 }

@@ -1,7 +1,7 @@
 import type { Fuel } from '@petrol/contract';
 import type { Database, Statement } from '../database/database';
 import type { Hours } from './hours';
-import { type Listing, noPrices, type Place, type Price, scheduleOf } from './listing';
+import { type Listing, noPrices, type Place, type Price, scheduleOf, shared } from './listing';
 
 /** Small enough that a batch holds its locks, and the embedded database's one thread, for milliseconds. */
 export const BATCH_SIZE = 200;
@@ -56,11 +56,11 @@ function toListing(row: ListingRow): Listing {
   for (const [fuel, priceMills, updatedAt] of row.prices ?? []) prices[fuel] = { priceMills, updatedAt };
   return {
     id: row.id,
-    brand: row.brand,
+    brand: shared(row.brand),
     name: row.name,
     street: row.street,
-    postcode: row.postcode,
-    city: row.city,
+    postcode: shared(row.postcode),
+    city: shared(row.city),
     lat: row.lat,
     lng: row.lng,
     schedule: row.hours === null ? null : scheduleOf(row.hours),

@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from '../../database/database';
 import type { StationDirectory } from '../directory';
 import type { Hours } from '../hours';
+import { shared } from '../listing';
 import { inBatches, type StationRow, writeStations } from '../station-store';
 import { readDegrees, readId, readPostcode, readText } from './cells';
 import type { Upload } from './csv';
@@ -35,17 +36,17 @@ function readPlace(row: Row<Column>, { anywhere }: StationImportOptions): Omit<S
   if (lat === 0 && lng === 0) throw new BadRow('The position is missing: latitude and longitude are 0');
   if (!anywhere && !isNearGermany({ lat, lng }))
     throw new BadRow(`The position ${lat}, ${lng} is outside Germany`);
-  const brand = text('brand');
+  const brand = shared(text('brand'));
   const name = text('name') || brand;
   if (name === '') throw new BadRow('name and brand are empty');
-  const street = `${text('street')} ${text('house_number')}`.trim();
+  const street = [text('street'), text('house_number')].join(' ').trim();
   return {
     id,
     brand,
     name,
     street,
-    postcode: readPostcode('post_code', row('post_code')),
-    city: text('city'),
+    postcode: shared(readPostcode('post_code', row('post_code'))),
+    city: shared(text('city')),
     lat,
     lng,
   };
