@@ -8,7 +8,7 @@ const LEAF_SIZE = 16;
 export class PointSet<Point extends Position> {
   private tree: KDBush | undefined;
 
-  constructor(private readonly points: Point[]) {}
+  constructor(readonly points: Point[]) {}
 
   get size(): number {
     return this.points.length;

@@ -13,7 +13,8 @@ const TOWN_MAX_WORDS = 6;
 const SHELF_LETTERS = 3;
 /** What a cached term weighs beside its stations. */
 const TERM_OVERHEAD = 50;
-const CACHED_STATIONS = 1_000_000;
+/** Holds all the usual terms of 170,000 stations, in at most 60 MB. */
+const CACHED_STATIONS = 2_000_000;
 
 interface Entry<Station> extends Position {
   station: Station;
@@ -35,10 +36,10 @@ export class StationIndex<Station extends Place> {
   private readonly shelves = new Map<string, Map<string, Entry<Station>[]>>();
   private everything = new PointSet<Entry<Station>>([]);
   private changed = false;
-  private readonly byPrefix = new LRUCache<string, PointSet<Entry<Station>>>({
+  private readonly matches = new LRUCache<string, PointSet<Entry<Station>>>({
     maxSize: CACHED_STATIONS,
     sizeCalculation: ({ size }) => size + TERM_OVERHEAD,
-    memoMethod: (prefix) => this.gather(prefix),
+    memoMethod: (prefixes) => this.match(prefixes.split(' ')),
   });
 
   /** Takes a new or changed station in. Searches are sure to show it after `rebuild`. */
@@ -55,7 +56,7 @@ export class StationIndex<Station extends Place> {
     if (!this.changed) return;
     this.changed = false;
     this.everything = new PointSet([...this.entries.values()]);
-    this.byPrefix.clear();
+    this.matches.clear();
   }
 
   /**
@@ -93,15 +94,20 @@ export class StationIndex<Station extends Place> {
     taken: Set<Entry<Station>>,
   ): Entry<Station>[] {
     if (prefixes.length === 0) return this.everything.nearest(from, limit);
-    const rarest = prefixes
-      .map((prefix) => this.byPrefix.memo(prefix))
-      .reduce((a, b) => (b.size < a.size ? b : a));
+    return this.matches.memo(prefixes.join(' ')).nearest(from, limit, (entry) => !taken.has(entry));
+  }
+
+  /** Several prefixes cost one look at each station of the rarest, the first time that they are asked for. */
+  private match(prefixes: string[]): PointSet<Entry<Station>> {
+    const [first = '', second] = prefixes;
+    const candidates =
+      second === undefined
+        ? this.gather(first)
+        : prefixes
+            .map((prefix) => this.matches.memo(prefix).points)
+            .reduce((a, b) => (b.length < a.length ? b : a));
     const wanted = prefixes.map((prefix) => ` ${prefix}`);
-    return rarest.nearest(
-      from,
-      limit,
-      (entry) => !taken.has(entry) && wanted.every((start) => entry.terms.includes(start)),
-    );
+    return new PointSet(candidates.filter(({ terms }) => wanted.every((start) => terms.includes(start))));
   }
 
   private shelve(term: string, entry: Entry<Station>): void {
@@ -111,7 +117,7 @@ export class StationIndex<Station extends Place> {
     if (!shelf.get(term)?.push(entry)) shelf.set(term, [entry]);
   }
 
-  private gather(prefix: string): PointSet<Entry<Station>> {
+  private gather(prefix: string): Entry<Station>[] {
     const shelves =
       prefix.length < SHELF_LETTERS
         ? [...this.shelves.keys()].filter((letters) => letters.startsWith(prefix))
@@ -122,6 +128,6 @@ export class StationIndex<Station extends Place> {
         if (term.startsWith(prefix)) for (const entry of entries) found.add(entry);
       }
     }
-    return new PointSet([...found]);
+    return [...found];
   }
 }
