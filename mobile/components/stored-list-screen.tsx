@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useOnline } from '@/hooks/use-online';
 import { failureOf } from '@/store/api/failure';
 import { useDriver } from '@/store/hooks';
@@ -18,7 +18,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** A tab that shows a driver's list from the phone, and refreshes it each time it comes into view. */
+/** Options for a tab's query, with which it is asked afresh each time the tab comes into view. */
+export function useWhileInView(): { skip: boolean; refetchOnMountOrArgChange: true } {
+  const inView = useIsFocused();
+  return { skip: useDriver() === null || !inView, refetchOnMountOrArgChange: true };
+}
+
+/** A tab that shows a driver's list as the phone has stored it. */
 export function StoredListScreen({
   title,
   guestMessage,
@@ -30,7 +36,6 @@ export function StoredListScreen({
   const signedIn = useDriver() !== null;
   const online = useOnline();
   const { error, refetch } = query;
-  useFocusEffect(useCallback(() => void (signedIn && refetch()), [signedIn, refetch]));
 
   if (!signedIn) {
     return (

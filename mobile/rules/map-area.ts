@@ -18,14 +18,16 @@ export const metresPerDegreeEast = (lat: number): number =>
 
 export const GERMANY: Area = { centre: { lat: 51.16, lng: 10.45 }, radiusM: 350_000 };
 const SMALLEST_RADIUS_M = 1500;
-const LARGEST_RADIUS_M = 40_000;
+const FRAMED_WITHIN_M = 40_000;
 const FRAMED_STATIONS = 6;
 
 /** Centred on a place, and wide enough for its nearest stations, in a city as in the country. */
 export function frameAround(centre: Position, stations: Station[], count = FRAMED_STATIONS): Area {
-  const farthest = nearestFirst(stations, centre).slice(0, count).at(-1);
-  const radiusM = farthest ? distanceM(centre, farthest) * 1.2 : 0;
-  return { centre, radiusM: Math.min(LARGEST_RADIUS_M, Math.max(SMALLEST_RADIUS_M, radiusM)) };
+  const distances = nearestFirst(stations, centre)
+    .slice(0, count)
+    .map((station) => distanceM(centre, station))
+    .filter((metres) => metres <= FRAMED_WITHIN_M);
+  return { centre, radiusM: Math.max(SMALLEST_RADIUS_M, (distances.at(-1) ?? 0) * 1.3) };
 }
 
 const median = (values: number[]): number => values.sort((a, b) => a - b)[values.length >> 1] ?? 0;

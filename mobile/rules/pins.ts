@@ -1,6 +1,6 @@
 import { formatUnitPrice, type Fuel, FUEL_NAMES, type Station, toThousandths } from '@petrol/contract';
 import { type Area, project, type Size } from './map-area';
-import { isStale, priceOf, sortStations } from './stations';
+import { isStale, nearestFirst, priceOf, sortStations } from './stations';
 
 export type PriceBand = 'LOW' | 'MIDDLE' | 'HIGH' | 'NONE';
 
@@ -24,6 +24,9 @@ const MOST_PINS = 150;
 
 export const sizeOf = ({ label }: Pick<Pin, 'label'>): Size => (label === null ? DOT_SIZE : LABEL_SIZE);
 
+const fitsOn = ({ width, height }: Size, { x, y }: Pin): boolean =>
+  Math.min(x, width - x) >= LABEL_SIZE.width / 2 && Math.min(y, height - y) >= LABEL_SIZE.height / 2;
+
 function overlaps(a: Pin, b: Pin): boolean {
   const [one, other] = [sizeOf(a), sizeOf(b)];
   return (
@@ -45,14 +48,15 @@ interface View {
   nowMs: number;
 }
 
-/** The pins of the stations in view, none covering another. The cheapest get their labels first. */
+/** The pins of the stations in view, none covering another. Labels go to the central one, then to the cheapest. */
 export function layOutPins(stations: Station[], { area, size, fuel, nowMs }: View): Pin[] {
-  const inView = sortStations(stations, 'price', fuel, area.centre)
+  const central = nearestFirst(stations, area.centre).slice(0, 1);
+  const inView = [...new Set([...central, ...sortStations(stations, 'price', fuel, area.centre)])]
     .map((station) => ({ station, price: priceOf(station, fuel), ...project(station, area, size) }))
     .filter(({ x, y }) => x >= 0 && x <= size.width && y >= 0 && y <= size.height);
-  const ascendingMills = inView.flatMap(({ price }) =>
-    price ? [toThousandths(price.priceEurPerLitre)] : [],
-  );
+  const ascendingMills = inView
+    .flatMap(({ price }) => (price ? [toThousandths(price.priceEurPerLitre)] : []))
+    .sort((a, b) => a - b);
 
   const pins: Pin[] = [];
   const crowdedOut: Pin[] = [];
@@ -67,7 +71,7 @@ export function layOutPins(stations: Station[], { area, size, fuel, nowMs }: Vie
       band: price ? bandOf(toThousandths(price.priceEurPerLitre), ascendingMills) : 'NONE',
       description: `${place.station.name}, ${FUEL_NAMES[fuel]}: ${label}${stale ? ', stale' : ''}`,
     };
-    if (pins.length < MOST_LABELS && hasRoom(pin)) pins.push(pin);
+    if (pins.length < MOST_LABELS && fitsOn(size, pin) && hasRoom(pin)) pins.push(pin);
     else crowdedOut.push({ ...pin, label: null });
   }
   for (const dot of crowdedOut) if (pins.length < MOST_PINS && hasRoom(dot)) pins.push(dot);

@@ -51,9 +51,10 @@ export function MethodsCard(): ReactElement {
         return (
           <View key={id} style={styles.method}>
             <Touchable
-              aria-label={isDefault ? `${label}, your default` : `Make ${label} your default`}
-              disabled={isDefault}
-              onPress={() => void run(() => makeDefault(id).unwrap())}
+              role="radio"
+              aria-checked={isDefault}
+              accessibilityHint="Makes it your default"
+              onPress={() => isDefault || void run(() => makeDefault(id).unwrap())}
               style={layout.fill}
             >
               <IconRow

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { NOTE_MAX_LENGTH, type Receipt } from '@petrol/contract';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { changedNotes, notesAsTyped, notesFormSchema } from '@/rules/receipts';
@@ -24,10 +24,11 @@ export function NotesForm({ receipt }: { receipt: Receipt }): ReactElement {
     resolver: zodResolver(notesFormSchema),
     values: notesAsTyped(notes),
     // A refetch fills only the fields that are not being edited.
-    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
     mode: 'onTouched',
   });
-  const { isDirty, dirtyFields, isSubmitted } = formState;
+  const { isDirty, dirtyFields } = formState;
+  const [saved, setSaved] = useState(false);
   const edited = isDirty || Object.keys(dirtyFields).length > 0;
   useLeaveGuard(edited);
 
@@ -35,6 +36,7 @@ export function NotesForm({ receipt }: { receipt: Receipt }): ReactElement {
     const changes = changedNotes(notes, entered);
     reset(notesAsTyped(entered), { keepDirtyValues: false });
     if (refusal || Object.keys(changes).length > 0) dispatch(notesEdited(receipt.id, changes));
+    setSaved(true);
     await dispatch(saveNow());
   });
 
@@ -49,7 +51,7 @@ export function NotesForm({ receipt }: { receipt: Receipt }): ReactElement {
         />
       );
     }
-    return isSubmitted ? <Banner tone="success" message="Saved and synced." /> : null;
+    return saved ? <Banner tone="success" message="Saved and synced." /> : null;
   }
 
   return (

@@ -18,7 +18,7 @@ function Retry({ message, onPress }: { message: string } & Pick<Action, 'onPress
 
 /** The one thing that most needs saying about the stations shown, if any. */
 export function BrowsingNotice({ browser }: { browser: StationBrowser }): ReactElement | null {
-  const { searching, searched, stations, offline, error, retry, fix, tooFarOut } = browser;
+  const { searching, searched, stations, offline, error, retry, fix } = browser;
   if (searching.failure)
     return <Banner tone="warning" message={`The search failed. ${searching.failure.message}`} />;
   if (offline) {
@@ -47,11 +47,5 @@ export function BrowsingNotice({ browser }: { browser: StationBrowser }): ReactE
   if (fix.status === 'NO_FIX' && !fix.position) {
     return <Retry message="Your position was not found. You can search for a place." onPress={locateAgain} />;
   }
-  if (!tooFarOut) return null;
-  return (
-    <Banner
-      icon="search"
-      message={fix.position ? 'Zoom in or search to see stations.' : 'Finding your position…'}
-    />
-  );
+  return null;
 }

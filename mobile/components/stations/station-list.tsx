@@ -34,12 +34,10 @@ function StationRow({ station, driver, offline, nowMs, onPress }: RowProps): Rea
     <CardButton onPress={onPress}>
       <View style={layout.row}>
         <View style={layout.words}>
-          <AppText variant="label" colour="muted" numberOfLines={1}>
+          <AppText variant="label" colour="muted">
             {brandOf(station)}
           </AppText>
-          <AppText variant="strong" numberOfLines={2}>
-            {station.name}
-          </AppText>
+          <AppText variant="strong">{station.name}</AppText>
         </View>
         <AppText variant={price ? 'title' : 'small'} colour={price ? 'text' : 'muted'}>
           {price ? formatUnitPrice(price.priceEurPerLitre) : 'No price'}

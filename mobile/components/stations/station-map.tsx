@@ -7,7 +7,9 @@ import { useSize } from '@/hooks/use-size';
 import type { StationBrowser } from '@/hooks/use-station-browser';
 import { layOutPins } from '@/rules/pins';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { AppText } from '../app-text';
 import { IconButton } from '../button';
+import { Card } from '../card';
 import { MapSurface } from './map-surface';
 
 interface Props {
@@ -17,7 +19,7 @@ interface Props {
 
 export function StationMap({ browser, onOpen }: Props): ReactElement {
   const styles = useStyles();
-  const { stations, area, moveKey, onMove, fix, showDriver } = browser;
+  const { stations, area, moveKey, onMove, fix, tooFarOut, showDriver } = browser;
   const [size, onLayout] = useSize();
   const fuel = useFuel();
   const nowMs = useNow(30_000);
@@ -32,6 +34,17 @@ export function StationMap({ browser, onOpen }: Props): ReactElement {
           />
         </View>
       )}
+      {tooFarOut && (
+        <View pointerEvents="none" style={[styles.surface, styles.hint]}>
+          <Card>
+            <AppText aria-live="polite" centred>
+              {fix.status === 'LOCATING' && !fix.position
+                ? 'Finding your position…'
+                : 'Search or zoom in to see stations'}
+            </AppText>
+          </Card>
+        </View>
+      )}
       <View style={styles.locate}>
         <IconButton icon="locate" label="Show my position" onPress={showDriver} />
       </View>
@@ -42,6 +55,7 @@ export function StationMap({ browser, onOpen }: Props): ReactElement {
 const useStyles = themedStyles((palette) => ({
   frame: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.card, backgroundColor: palette.sunken },
   surface: { position: 'absolute', inset: 0 },
+  hint: { alignItems: 'center', justifyContent: 'center', padding: SPACE.margin },
   locate: {
     position: 'absolute',
     right: SPACE.s,

@@ -6,12 +6,12 @@ import { AppText } from '@/components/app-text';
 import { CardButton, CardList } from '@/components/card-list';
 import { layout } from '@/components/layout';
 import { EmptyState } from '@/components/states';
-import { StoredListScreen } from '@/components/stored-list-screen';
+import { StoredListScreen, useWhileInView } from '@/components/stored-list-screen';
 import { Tag } from '@/components/tag';
 import { formatDate } from '@/rules/german-time';
 import { type MonthHeading, withMonthHeadings } from '@/rules/receipts';
 import { useListReceiptsQuery } from '@/store/api/receipts';
-import { useAppSelector, useDriver } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 import { SPACE } from '@/theme';
 
 function MonthRow({ month, totalCents }: MonthHeading): ReactElement {
@@ -63,7 +63,7 @@ function ReceiptRow({ receipt }: { receipt: Receipt }): ReactElement {
 }
 
 export function ReceiptsScreen(): ReactElement {
-  const query = useListReceiptsQuery(undefined, { skip: !useDriver(), refetchOnFocus: false });
+  const query = useListReceiptsQuery(undefined, useWhileInView());
   const { list, complete } = useAppSelector((state) => state.receipts);
   return (
     <StoredListScreen

@@ -7,13 +7,13 @@ import { CardButton, CardList } from '@/components/card-list';
 import { IconDisc } from '@/components/icon';
 import { layout } from '@/components/layout';
 import { EmptyState } from '@/components/states';
-import { StoredListScreen } from '@/components/stored-list-screen';
+import { StoredListScreen, useWhileInView } from '@/components/stored-list-screen';
 import { TicketStatusTag } from '@/components/tickets/ticket-status';
 import { useNow } from '@/hooks/use-now';
 import { formatDate } from '@/rules/german-time';
 import { isUsable, sortTickets } from '@/rules/tickets';
 import { useListTicketsQuery } from '@/store/api/tickets';
-import { useAppSelector, useDriver } from '@/store/hooks';
+import { useAppSelector } from '@/store/hooks';
 
 function TicketRow({ ticket, nowMs }: { ticket: Ticket; nowMs: number }): ReactElement {
   const navigation = useNavigation();
@@ -41,7 +41,7 @@ function TicketRow({ ticket, nowMs }: { ticket: Ticket; nowMs: number }): ReactE
 
 export function TicketsScreen(): ReactElement {
   const navigation = useNavigation();
-  const query = useListTicketsQuery(undefined, { skip: !useDriver() });
+  const query = useListTicketsQuery(undefined, useWhileInView());
   const tickets = useAppSelector((state) => state.tickets.list);
   const nowMs = useNow(10_000);
   return (
