@@ -14,6 +14,4 @@ export const layout = StyleSheet.create({
   },
   /** The lines of text that take a row's spare width. */
   words: { flex: 1, gap: 2 },
-  end: { alignItems: 'flex-end', gap: SPACE.xs },
-  stack: { gap: SPACE.m },
 });

@@ -23,9 +23,12 @@ function TicketRow({ ticket, nowMs }: { ticket: Ticket; nowMs: number }): ReactE
       <View style={layout.row}>
         <IconDisc name={usable ? 'qr-code' : 'qr-code-outline'} tone={usable ? 'accent' : 'neutral'} />
         <View style={layout.words}>
-          <AppText variant="strong" colour={usable ? 'text' : 'muted'}>
-            {ticket.programmeName}
-          </AppText>
+          <View style={layout.flow}>
+            <AppText variant="strong" colour={usable ? 'text' : 'muted'}>
+              {ticket.programmeName}
+            </AppText>
+            <TicketStatusTag ticket={ticket} nowMs={nowMs} />
+          </View>
           <AppText variant="small" colour="muted">
             {ticket.stationName}
           </AppText>
@@ -33,7 +36,6 @@ function TicketRow({ ticket, nowMs }: { ticket: Ticket; nowMs: number }): ReactE
             {usable ? `Until ${formatDate(ticket.expiresAt)}` : `Bought ${formatDate(ticket.purchasedAt)}`}
           </AppText>
         </View>
-        <TicketStatusTag ticket={ticket} nowMs={nowMs} />
       </View>
     </CardButton>
   );
