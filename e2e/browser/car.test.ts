@@ -38,7 +38,7 @@ test('Acceptance check 11: Car display', async () => {
       );
   }
 
-  await car.sees('Super E10', '€1.700');
+  await car.sees('Super E10', '€1.789', '€1.710');
   expect(await controlsOf('map')).toEqual(['List']);
   await car.tap('List');
   await car.sees('Super E10 €1.710');
