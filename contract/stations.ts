@@ -39,7 +39,7 @@ export const stationSchema = z.object({
 });
 export type Station = z.infer<typeof stationSchema>;
 
-const degreesSchema = (bound: number) =>
+const degreesSchema = (bound: number): z.ZodOptional<z.ZodType<number, string>> =>
   z.string().trim().min(1).transform(Number).pipe(z.number().min(-bound).max(bound)).optional();
 
 export const stationSortSchema = z.enum(['distance', 'price']);

@@ -35,6 +35,13 @@ export class SimulatedStation {
     this.hangUp?.();
   }
 
+  /** A till that contradicts itself is not made to lose the truth as well: no one could bill that right. */
+  private mayLose(line: string): boolean {
+    const salePump = /^\* TRANSACTION (\d+)/.exec(line)?.[1];
+    const contradicts = salePump && this.till.forecourt.behaviourOf(Number(salePump)).sale === 'differing';
+    return this.till.online && !this.isListing && !contradicts;
+  }
+
   private hear(line: string): void {
     const [tag, method = '', pump, , , sessionId = ''] = line.split(' ');
     if (method === 'UNLOCKPUMP') {
@@ -42,6 +49,7 @@ export class SimulatedStation {
       const now = this.stage.time.now();
       if (now < (this.unlockingUntil.get(sessionId) ?? 0))
         return this.till.say(`${tag} ERR 412 Already unlocking`);
+      if (this.unlockingUntil.has(sessionId)) this.till.forecourt.behave({ releaseDelayMs: 0 }, Number(pump));
       const { releaseDelayMs } = this.till.forecourt.behaviourOf(Number(pump));
       this.unlockingUntil.set(sessionId, now + 1 + releaseDelayMs);
       if (releaseDelayMs > 0) this.timeOutLater(Number(pump), sessionId);
@@ -81,7 +89,7 @@ export class SimulatedStation {
     const wire = (deliver: (line: string) => void) => {
       let lastAt = 0;
       return (line: string): void => {
-        if (!isUp || (this.till.online && !this.isListing && weather.strikes('line', 0.4))) return;
+        if (!isUp || (this.mayLose(line) && weather.strikes('line', 0.4))) return;
         if (weather.strikes('link', 0.1))
           return this.goOffline(dice.pick([0, 0, 0, 20_000, 90_000, 700_000]));
         lastAt = Math.max(lastAt, time.now() + weather.latencyMs('line'));

@@ -21,15 +21,31 @@ async function migrateAlone(pool: pg.Pool): Promise<void> {
   }
 }
 
+/** Drizzle's own transaction never gives its connection back if `begin` fails. */
+function ormOn(pool: pg.Pool): Database['orm'] {
+  const orm = drizzle(pool);
+  orm.transaction = async (run, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client).transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+  return orm;
+}
+
 export async function openPostgres(url: string, log: Logger): Promise<Database> {
   const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
   const pool = new pg.Pool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 0 });
   pool.on('error', (err) => log.warn({ err }, 'An idle database connection broke'));
+  // A borrowed connection that breaks fails its query. With no listener it would also end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
   await migrateAlone(pool);
   const listener = new Listener(connection, log);
 
   return {
-    orm: drizzle(pool),
+    orm: ormOn(pool),
     query: async <Row>({ name, text }: Statement, values: unknown[]) =>
       (await pool.query({ name, text, values })).rows as Row[],
     async publish(channel, payload) {

@@ -1,5 +1,6 @@
-import websocket from '@fastify/websocket';
+import websocket, { type WebsocketHandler } from '@fastify/websocket';
 import type { Api } from '../http/api';
+import { invalidField } from '../http/api-error';
 import type { Forecourt } from './forecourt';
 
 const LARGEST_FRAME_BYTES = 64 * 1024;
@@ -12,6 +13,10 @@ export async function stationSocketRoute(api: Api, forecourt: Forecourt): Promis
   await api.register(websocket, {
     // A till may put Latin-1 bytes into a text frame.
     options: { maxPayload: LARGEST_FRAME_BYTES, skipUTF8Validation: true },
+    errorHandler(error, socket, request) {
+      request.log.info({ reason: error.message }, 'A station socket broke');
+      socket.terminate();
+    },
     preClose(done) {
       forecourt.dropAll('The server is stopping');
       for (const socket of this.websocketServer.clients) socket.terminate();
@@ -20,7 +25,7 @@ export async function stationSocketRoute(api: Api, forecourt: Forecourt): Promis
   });
 
   const schema = { summary: "A station's OpenFSC WebSocket" };
-  api.get('/openfsc', { websocket: true, config: { access: 'station' }, schema }, (socket, request) => {
+  const wsHandler: WebsocketHandler = (socket, request) => {
     const wire = request.raw.socket;
     const channel = forecourt.accept({
       send(text) {
@@ -37,5 +42,9 @@ export async function stationSocketRoute(api: Api, forecourt: Forecourt): Promis
     });
     socket.on('message', (frame: Buffer, isBinary) => channel.receive(frame, !isBinary));
     socket.on('close', () => channel.close());
-  });
+  };
+  const handler = (): never => {
+    throw invalidField('upgrade', 'Connect with a WebSocket');
+  };
+  api.route({ method: 'GET', url: '/openfsc', config: { access: 'station' }, schema, wsHandler, handler });
 }

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../clock';
-import type { Payment, ProviderAnswer, ProviderOperation } from './payment';
+import type { Payment, ProviderAnswer, ProviderCall, ProviderOperation } from './payment';
 
 /** A call that has not answered by then is sent again: it may hang, or its process may be dead. */
 const ASK_AGAIN_AFTER_MS = 4 * SECOND_MS;
@@ -45,7 +45,9 @@ export function newPayment(order: PaymentOrder, attempt: number, now: number): P
 }
 
 export function ask(payment: Payment, operation: ProviderOperation, cents: number, now: number): void {
-  const requestId = `${payment.id}-${operation.toLowerCase()}`;
+  // A refund that failed may be ordered again, and is then a new request.
+  const requestId = `${payment.id}-${operation.toLowerCase()}${operation === 'REFUND' ? `-${now}` : ''}`;
+  payment.refundId = null;
   payment.call = { operation, cents, requestId, since: now, tries: 0, nextTryAt: now };
 }
 
@@ -86,21 +88,26 @@ function recordSuccess(payment: Payment, operation: ProviderOperation, cents: nu
   else recordCapture(payment, cents, now);
 }
 
+/** The states that an operation's success moves a payment out of. */
+const STATES_BEFORE: Record<ProviderOperation, Payment['state'][]> = {
+  OPEN: ['REQUESTED', 'REFUSED', 'LOST'],
+  CAPTURE: ['HELD'],
+  VOID: ['HELD'],
+  REFUND: ['CAPTURED'],
+};
+
 export function recordAnswer(
   payment: Payment,
-  operation: ProviderOperation,
+  call: ProviderCall,
   answer: ProviderAnswer,
   now: number,
 ): void {
-  // Tries overlap, so money may turn up after another try was refused or all were given up.
-  const turnedUp =
-    operation === 'OPEN' && answer.outcome === 'DONE' && ['REFUSED', 'LOST'].includes(payment.state);
-  if (turnedUp) {
-    ask(payment, 'OPEN', payment.amountCents, now);
-    payment.refusal = null;
-  }
-  const { call } = payment;
-  if (call?.operation !== operation) return;
+  const { operation } = call;
+  const awaited = payment.call?.requestId === call.requestId ? payment.call : null;
+  // Tries overlap, so one may succeed after another was refused or all were given up. Money that moved counts.
+  const moved = answer.outcome === 'DONE' && STATES_BEFORE[operation].includes(payment.state);
+  if (!awaited && !moved) return;
+  if (!awaited) payment.refusal = null;
 
   payment.orderId = answer.ids?.orderId ?? payment.orderId;
   payment.authorisationId = answer.ids?.authorisationId ?? payment.authorisationId;
@@ -120,7 +127,7 @@ export function recordAnswer(
       code: 'PAYMENT_REFUSED',
       message: 'PayPal could not approve this payment right away',
     };
-  } else {
-    call.nextTryAt = now + backOffMs(call.tries);
+  } else if (awaited) {
+    awaited.nextTryAt = now + backOffMs(awaited.tries);
   }
 }

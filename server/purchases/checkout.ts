@@ -4,7 +4,7 @@ import type { Context } from '../context';
 import { type JsonRow, rowCodec } from '../database/columns';
 import { brokenConstraint, type Statement } from '../database/database';
 import { ApiError, invalidField, notFound } from '../http/api-error';
-import { APPROVAL_LASTS_MS } from '../payments/approvals';
+import { APPROVAL_INTENTS, APPROVAL_LASTS_MS } from '../payments/approvals';
 import type { Payment, Refusal } from '../payments/payment';
 import type { PaymentOrder } from '../payments/payment-rules';
 import { approvals } from '../payments/tables';
@@ -89,7 +89,7 @@ function chooseSource(wallet: Wallet, funding: Funding, terms: Terms, now: numbe
     throw new ApiError('NOT_APPROVED', 'The approval has expired. Approve the payment again');
   }
   // The payer approved an order whose intent is fixed.
-  const intent = approval.kind === 'FUEL' ? 'HOLD' : 'CHARGE';
+  const intent = APPROVAL_INTENTS[approval.kind];
   return { ...chosen, approvalId: approval.id, orderId: approval.orderId, intent };
 }
 

@@ -1,5 +1,5 @@
 import type { IncidentKind, TrailEntry } from '@petrol/contract';
-import type { Payment, ProviderAnswer, ProviderOperation } from '../payments/payment';
+import type { Payment, ProviderAnswer, ProviderCall } from '../payments/payment';
 
 /** What a refuel and a wash share. It is read and written whole. */
 export interface Purchase {
@@ -16,7 +16,7 @@ export interface Purchase {
 }
 
 export type PaymentEvent =
-  | { type: 'PROVIDER_ANSWERED'; paymentId: string; operation: ProviderOperation; answer: ProviderAnswer }
+  | { type: 'PROVIDER_ANSWERED'; paymentId: string; call: ProviderCall; answer: ProviderAnswer }
   | { type: 'REFUND_ORDERED' }
   /** The operator has looked up a lost payment, so it no longer stands in the way of another. */
   | { type: 'LOST_PAYMENT_DISMISSED' };

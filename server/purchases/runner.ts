@@ -155,7 +155,11 @@ export class PurchaseRunner<P extends Purchase, Event extends { type: string }> 
 
   private async call(payment: CallingPayment): Promise<void> {
     const answer = await this.parts.provider.perform(payment);
-    const { operation } = payment.call;
-    this.post(payment.purchaseId, { type: 'PROVIDER_ANSWERED', paymentId: payment.id, operation, answer });
+    this.post(payment.purchaseId, {
+      type: 'PROVIDER_ANSWERED',
+      paymentId: payment.id,
+      call: payment.call,
+      answer,
+    });
   }
 }

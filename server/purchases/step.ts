@@ -25,10 +25,10 @@ function takePaymentEvent(draft: Purchase, event: PaymentEvent, now: number): Tr
   switch (event.type) {
     case 'PROVIDER_ANSWERED': {
       const payment = draft.payments.find(({ id }) => id === event.paymentId);
-      if (payment) recordAnswer(payment, event.operation, event.answer, now);
+      if (payment) recordAnswer(payment, event.call, event.answer, now);
       return {
         source: 'PAYMENT',
-        text: `${event.operation} ${event.answer.outcome}: ${event.answer.detail}`,
+        text: `${event.call.operation} ${event.answer.outcome}: ${event.answer.detail}`,
       };
     }
     case 'REFUND_ORDERED':

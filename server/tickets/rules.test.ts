@@ -7,7 +7,7 @@ const NO = { code: 'PAYMENT_REFUSED', message: 'No' };
 const answer = (operation, outcome) => ({
   type: 'PROVIDER_ANSWERED',
   paymentId: 'payment',
-  operation,
+  call: { operation, cents: 900, requestId: operation === 'OPEN' ? 'payment-open' : 'payment-refund-1' },
   answer: { outcome, detail: '', refusal: NO },
 });
 const CHARGED = answer('OPEN', 'DONE');

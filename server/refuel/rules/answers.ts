@@ -32,23 +32,24 @@ export function takeStatus(draft: Refuel, status: PumpStatus, now: number): void
   }
 }
 
-function refuseRelease(draft: Refuel, now: number): void {
-  draft.dialogue.phase = 'DONE';
-  end(draft, 'FAILED', 'RELEASE_REFUSED', now);
-}
-
 /** Counts however late it comes: an open pump must never be forgotten. */
 function takeUnlock(draft: Refuel, { error, text }: Answer, now: number): void {
   const { dialogue } = draft;
-  if (draft.sale) return;
+  if (draft.sale) {
+    // A repeated unlock has opened the pump again, on a hold that is spent.
+    if (error === null && dialogue.unlocks > 1) openIncident(draft, 'PUMP_LEFT_OPEN');
+    return;
+  }
   Object.assign(dialogue, { command: null, seenOn: null, pauseUntil: now });
   if (error === null) {
     dialogue.phase = 'LIVE';
     return release(draft, now);
   }
+  // A repeated unlock may be refused because the first one has worked, or is about to. That waits for the pump.
+  if (dialogue.unlocks > 1 || draft.flow) return;
   draft.releaseRefusal = text;
-  // A repeated unlock may be refused because the first one worked. The next look tells.
-  if (dialogue.unlocks === 1 && !draft.flow) refuseRelease(draft, now);
+  dialogue.phase = 'DONE';
+  end(draft, 'FAILED', 'RELEASE_REFUSED', now);
 }
 
 function takeLock(draft: Refuel, { error }: Answer, now: number): void {
@@ -89,6 +90,7 @@ function takeSaleListing(draft: Refuel, listed: boolean): void {
   } else if (dialogue.clear !== 'UNSENT') {
     dialogue.clear = 'UNLISTED';
   } else {
+    dialogue.clear = 'ANSWERED';
     draft.till = 'PAID_AT_TILL';
   }
 }
@@ -104,13 +106,12 @@ function takeLook(
   dialogue.seenOn = connectionId;
   dialogue.lookAt = now + lookIntervalMs(draft, now);
   if (look.error !== null) return;
-  if (draft.till === 'OPEN') return takeSaleListing(draft, look.saleListed);
+  if (draft.sale) return takeSaleListing(draft, look.saleListed);
 
   if (look.status) takeStatus(draft, look.status, now);
   const isShut = look.status === null || look.status === 'locked' || look.status === 'out-of-order';
   if (!isShut || look.saleListed) return;
   if (wasLocked) endWithoutFuel(draft, 'NO_FUEL_TAKEN', now);
-  else if (draft.releaseRefusal !== null && draft.status === 'AUTHORISED') refuseRelease(draft, now);
 }
 
 export function takeAnswer(draft: Refuel, answer: CommandResult & { serial: number }, now: number): void {

@@ -2,16 +2,17 @@ import { PATIENCE_MS } from '@petrol/contract';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../clock';
 import type { CommandName } from '../../forecourt/pump-talk';
 import type { Refuel } from '../refuel';
-import { ABANDON_AFTER_MS, isRunning, moneyState, SILENT_AFTER_MS } from './facts';
+import { ABANDON_AFTER_MS, isRunning, moneyState, SILENT_AFTER_MS, tillHasToAnswer } from './facts';
 
 // What to say to the pump next. One command is out at a time, and none is repeated without a look first.
 
-const ANSWER_WITHIN_MS = 5 * SECOND_MS;
+const QUICK_LOOK_MS = 5 * SECOND_MS;
+const SLOW_LOOK_MS = 4 * MINUTE_MS;
 
 /** Looking is the fallback for what a station fails to push, and it renews the 5-minute subscription. */
 export function lookIntervalMs({ heardAt }: Refuel, now: number): number {
-  if (now - heardAt < SILENT_AFTER_MS) return 5 * SECOND_MS;
-  return now - heardAt < ABANDON_AFTER_MS ? 4 * MINUTE_MS : HOUR_MS;
+  if (now - heardAt < SILENT_AFTER_MS) return QUICK_LOOK_MS;
+  return now - heardAt < ABANDON_AFTER_MS ? SLOW_LOOK_MS : HOUR_MS;
 }
 
 interface Intention {
@@ -21,7 +22,7 @@ interface Intention {
 
 function aboutSale(refuel: Refuel): Intention | null {
   const { clear, lookAt, pauseUntil } = refuel.dialogue;
-  if (refuel.till !== 'OPEN') return null;
+  if (!tillHasToAnswer(refuel)) return null;
   if (clear === 'DENIED') return { name: 'LOOK', at: lookAt };
   const money = moneyState(refuel);
   // An unpaid sale is watched, since the driver may pay at the till. If it is gone and a CLEAR of ours may have
@@ -42,7 +43,7 @@ function aboutPump(refuel: Refuel, connectionId: string | null): Intention {
     if (refuel.cancel || !isRunning(refuel)) return { name: 'LOCK', at: pauseUntil };
     // The first unlock went down with its connection, and the pump shows no sign of it.
     const wasLost = refuel.status === 'AUTHORISED' && unlockedOn !== connectionId && pumpStatus === 'locked';
-    if (wasLost) return { name: 'UNLOCK', at: pauseUntil };
+    if (wasLost && lookAt < (refuel.deadlineAt ?? 0)) return { name: 'UNLOCK', at: pauseUntil };
   }
   return { name: 'LOOK', at: lookAt };
 }
@@ -79,7 +80,7 @@ export function planCommand(draft: Refuel, connectionId: string | null, now: num
 
   const next = intention(draft, connectionId);
   if (!next || now < next.at) return null;
-  const patienceMs = Math.max(ANSWER_WITHIN_MS, lookIntervalMs(draft, now));
+  const patienceMs = Math.min(lookIntervalMs(draft, now), SLOW_LOOK_MS);
   dialogue.command = { name: next.name, connectionId, answerBy: now + patienceMs };
   dialogue.serial += 1;
   if (next.name === 'UNLOCK') {

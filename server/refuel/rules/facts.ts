@@ -39,6 +39,10 @@ export function moneyState(refuel: Refuel): MoneyState {
 
 export const isUnpaid = (refuel: Refuel): boolean => moneyState(refuel) === 'UNPAID';
 
+/** Also after we have stopped waiting: a till that comes back is still asked. */
+export const tillHasToAnswer = ({ sale, dialogue }: Refuel): boolean =>
+  sale !== null && dialogue.clear !== 'ANSWERED';
+
 export const isPaymentPending = ({ payments }: Refuel): boolean => payments.some(({ call }) => call !== null);
 
 /** One attempt at a time, until its outcome is known. */

@@ -85,7 +85,8 @@ export function refuelRules(surroundings: Surroundings): PurchaseRules<Refuel, R
     planStatus(draft, now, surroundings.upSince);
     planMoney(draft, now);
     const command = planCommand(draft, surroundings.connectionId(draft.stationId), now);
-    return command ? [{ source: 'PUMP', text: `Sent ${command} to pump ${draft.pumpNumber}` }] : [];
+    const credit = command === 'UNLOCK' ? ` for ${formatEuros(draft.prepayCents)}` : '';
+    return command ? [{ source: 'PUMP', text: `Sent ${command} to pump ${draft.pumpNumber}${credit}` }] : [];
   }
   return { accepts, react, plan, describe, summarise };
 }

@@ -108,18 +108,15 @@ export function showFlow(draft: Refuel, millilitres: number, cents: number, now:
   draft.heardAt = now;
 }
 
-function recordSaleAgain(draft: Refuel, known: Sale, sale: Sale, now: number): void {
-  const figures = ['productId', 'cents', 'millilitres', 'priceMills'] as const;
-  if (figures.some((figure) => known[figure] !== sale[figure])) openIncident(draft, 'SALE_MISMATCH');
-  // We had given up on a till that is now back.
-  if (draft.till === 'FORGOTTEN' && draft.dialogue.clear !== 'ANSWERED') {
-    Object.assign(draft, { till: 'OPEN', heardAt: now });
-  }
-}
+const SALE_FIGURES = ['productId', 'cents', 'millilitres', 'priceMills'] as const;
 
 /** The first sale counts, whatever came before it, even an end. */
 export function recordSale(draft: Refuel, sale: Sale, now: number): void {
-  if (draft.sale) return recordSaleAgain(draft, draft.sale, sale, now);
+  const known = draft.sale;
+  if (known) {
+    if (SALE_FIGURES.some((figure) => known[figure] !== sale[figure])) openIncident(draft, 'SALE_MISMATCH');
+    return;
+  }
 
   Object.assign(draft, { sale, till: 'OPEN', heardAt: now });
   Object.assign(draft.dialogue, {
