@@ -82,7 +82,7 @@ export class SimulatedProcess {
 
   /** The moment between two steps. False if the process is dead after it. */
   survives(): boolean {
-    if (this.isAlive && this.stage.weather.strikes('crash', 0.04)) {
+    if (this.stage.processes.includes(this) && this.stage.weather.strikes('crash', 0.04)) {
       this.isAlive = false;
       for (const listener of this.onDeath) listener();
       this.stage.replace(this);

@@ -95,7 +95,9 @@ export async function simulate(seed: number): Promise<Run> {
     receipts: store.receipts,
     incidents: store.incidents,
     lineDelayMs: LINE_DELAY_MS,
-  });
+  }).filter(
+    ({ rule, id }) => rule !== 'WRONG_AMOUNT' || !stations.some(({ misreported }) => misreported.has(id)),
+  );
   const tally = new Map<string, number>();
   for (const { refuel } of store.sessions.values()) {
     const ending =

@@ -9,6 +9,8 @@ const PUMP_TIMEOUT_MS = 290_000;
 /** A till and its wire, on which lines are lost, repeated and late, but never out of order. */
 export class SimulatedStation {
   readonly till: Till;
+  /** Sales that the till has reported with two amounts. If the true one is lost, no one can bill it. */
+  readonly misreported = new Set<string>();
   private hangUp: (() => void) | null = null;
   private offlineUntil = 0;
   private readonly unlockingUntil = new Map<string, number>();
@@ -35,11 +37,10 @@ export class SimulatedStation {
     this.hangUp?.();
   }
 
-  /** A till that contradicts itself is not made to lose the truth as well: no one could bill that right. */
   private mayLose(line: string): boolean {
-    const salePump = /^\* TRANSACTION (\d+)/.exec(line)?.[1];
-    const contradicts = salePump && this.till.forecourt.behaviourOf(Number(salePump)).sale === 'differing';
-    return this.till.online && !this.isListing && !contradicts;
+    const [, pump, id = ''] = /^\* TRANSACTION (\d+) (\S+)/.exec(line) ?? [];
+    if (pump && this.till.forecourt.behaviourOf(Number(pump)).sale === 'differing') this.misreported.add(id);
+    return this.till.online && !this.isListing && !this.misreported.has(id);
   }
 
   private hear(line: string): void {
