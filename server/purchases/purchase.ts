@@ -44,7 +44,8 @@ export interface Change<P extends Purchase> {
 }
 
 export interface PurchaseStore<P extends Purchase> {
-  load(id: string): Promise<P | null>;
+  /** `known` is given back if it is still the stored version, which is cheaper to tell than to read. */
+  load(id: string, known?: P): Promise<P | null>;
   /** Writes all or nothing. False if someone else saved first; throws if a constraint forbids it. */
   save(change: Change<P>): Promise<boolean>;
 }

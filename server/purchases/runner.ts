@@ -64,6 +64,11 @@ export class PurchaseRunner<P extends Purchase, Event extends { type: string }> 
     });
   }
 
+  /** The purchase as it is stored now. */
+  read(id: string): Promise<P | null> {
+    return this.parts.store.load(id, this.remembered.get(id));
+  }
+
   /** Waits until `isReached` holds or `deadline` has passed, and resolves to the purchase as it is then. */
   async until(purchase: P, isReached: (purchase: P) => boolean, deadline: number): Promise<P> {
     let current = this.remembered.get(purchase.id) ?? purchase;

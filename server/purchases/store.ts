@@ -83,6 +83,7 @@ export class SqlPurchaseStore<P extends Purchase, Table extends PgTable> impleme
   private readonly codec: RowCodec<InferSelectModel<Table>>;
   private readonly statements = new Map<string, Statement>();
   private readonly byId: Statement;
+  private readonly atVersion: Statement;
 
   constructor(
     protected readonly database: Database,
@@ -91,6 +92,10 @@ export class SqlPurchaseStore<P extends Purchase, Table extends PgTable> impleme
     this.name = getTableName(shape.table);
     this.codec = rowCodec(shape.table);
     this.byId = this.selection('by-id', 'where id = $1');
+    this.atVersion = {
+      name: `${this.name}-at-version`,
+      text: `select true from ${this.name} where id = $1 and version = $2`,
+    };
   }
 
   /** A statement for `select`. `rest` is what follows the table's name. */
@@ -111,7 +116,8 @@ export class SqlPurchaseStore<P extends Purchase, Table extends PgTable> impleme
     );
   }
 
-  async load(id: string): Promise<P | null> {
+  async load(id: string, known?: P): Promise<P | null> {
+    if (known && (await this.database.query(this.atVersion, [id, known.version])).length > 0) return known;
     return (await this.select(this.byId, [id]))[0] ?? null;
   }
 

@@ -31,7 +31,7 @@ export class RefuelDesk {
   ) {}
 
   async find(userId: string, id: string): Promise<Refuel> {
-    const refuel = await this.store.load(id);
+    const refuel = await this.engine.read(id);
     if (refuel?.userId !== userId || refuel.authorisedAt === null) throw notFound('session');
     return refuel;
   }
