@@ -13,6 +13,10 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID },
   android: {
+    // Expo's template asks for these, and the app uses none of them.
+    blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+      (name) => `android.permission.${name}`,
+    ),
     package: APP_ID,
     allowBackup: false,
     adaptiveIcon: {
