@@ -32,6 +32,11 @@ export function planMoney(draft: Refuel, now: number): void {
     if (due > 0 && isUsableHold(payment)) ask(payment, 'CAPTURE', due, now);
     else if (!isRunning(draft)) ask(payment, 'VOID', payment.amountCents, now);
   }
+  if (isUnpaid(draft) && draft.till === 'REJECTED') {
+    // The driver has no receipt to show after all and may pay at the till, so the sale is watched again.
+    draft.till = 'OPEN';
+    draft.dialogue.clear = 'UNSENT';
+  }
   if (isUnpaid(draft) && !draft.incidents.includes('SALE_AFTER_VOID'))
     openIncident(draft, 'CAPTURE_DECLINED');
 }
