@@ -16,10 +16,8 @@ import { SPACE } from '@/theme';
 
 function MonthRow({ month, totalCents }: MonthHeading): ReactElement {
   return (
-    <View accessible role="heading" aria-level={2} style={[layout.row, styles.month]}>
-      <AppText variant="title" style={layout.fill}>
-        {month}
-      </AppText>
+    <View accessible role="heading" aria-level={2} style={[layout.flow, styles.month]}>
+      <AppText variant="title">{month}</AppText>
       <AppText variant="title">{formatEuros(totalCents)}</AppText>
     </View>
   );
@@ -91,7 +89,7 @@ export function ReceiptsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  month: { paddingTop: SPACE.s, paddingHorizontal: SPACE.xs },
+  month: { justifyContent: 'space-between', paddingTop: SPACE.s, paddingHorizontal: SPACE.xs },
   amount: { flexShrink: 0 },
   refunded: { textDecorationLine: 'line-through' },
 });
