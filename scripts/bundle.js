@@ -26,7 +26,6 @@ export async function bundleCommand(folder) {
     outdir: folder,
     bundle: true,
     splitting: true,
-    keepNames: true,
     metafile: true,
     platform: 'node',
     format: 'esm',

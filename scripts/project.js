@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
-/** They hold native code or WebAssembly. Every other library is bundled. */
+/** They hold native code or WebAssembly, or a thread loads them. Every other library is bundled. */
 export const RUN_TIME_DEPENDENCIES = JSON.parse(
   readFileSync(join(ROOT, 'package.json'), 'utf8'),
 ).dependencies;

@@ -22,6 +22,9 @@ import { StationDirectory } from './stations/directory';
 import { stationRoutes } from './stations/routes';
 import { startWashes } from './tickets/start';
 
+/** After a restart all stations dial at once, and one that finds the queue full waits for seconds. */
+const WAITING_CONNECTIONS = 4096;
+
 export interface ServerOptions {
   clock?: Clock;
   /** Standard output unless given. */
@@ -82,7 +85,9 @@ const blame =
 
 async function listen(api: Api, settings: Settings): Promise<string> {
   await api.ready();
-  const url = await api.listen({ host: settings.host, port: settings.port }).catch(blame('HOST and PORT'));
+  const url = await api
+    .listen({ host: settings.host, port: settings.port, backlog: WAITING_CONNECTIONS })
+    .catch(blame('HOST and PORT'));
   const { port } = api.server.address() as AddressInfo;
   settings.publicUrl = settings.publicUrl.replace(/:0$/, `:${port}`);
   return url;

@@ -13,7 +13,7 @@ export const always = (condition: string): SQL => sql.raw(condition);
 export type JsonRow = Record<string, unknown>;
 
 export interface RowCodec<Value> {
-  /** For `jsonb_populate_record`. */
+  /** For `json_populate_record`, which takes a missing field as null. */
   encode(value: Value): JsonRow;
   /** From `to_json(row)`. */
   decode(row: JsonRow): Value;
@@ -31,7 +31,7 @@ export function rowCodec<Table extends PgTable>(table: Table): RowCodec<InferSel
       const row: JsonRow = {};
       for (const { key, column, isInstant } of columns) {
         const field = (value as JsonRow)[key];
-        row[column.name] = isInstant && field !== null ? column.mapToDriverValue(field) : field;
+        if (field !== null) row[column.name] = isInstant ? column.mapToDriverValue(field) : field;
       }
       return row;
     },

@@ -165,7 +165,7 @@ export class StationLink {
     ): Promise<ReportOutcome | 'FAILED'> => {
       if (!id || !SESSION_ID.test(id)) return 'NOT_OURS';
       return this.listener
-        .onReport(id, { ...news, stationId: this.stationId, pumpNumber, line })
+        .onReport(id, { stationId: this.stationId, pumpNumber, line, ...news })
         .catch(() => 'FAILED');
     };
 

@@ -1,4 +1,5 @@
-import { createTransport } from 'nodemailer';
+import type { SendMailOptions } from 'nodemailer';
+import { Piscina } from 'piscina';
 import { SECOND_MS } from '../clock';
 import type { Context } from '../context';
 import { isLoopback } from '../settings';
@@ -14,34 +15,43 @@ export interface Mail {
 export interface Mailer {
   /** Rejects if the mail server does not take the mail. */
   send(mail: Mail): Promise<void>;
-  close(): void;
+  close(): Promise<void>;
 }
 
 export const MAIL_CONNECTIONS = 8;
 
+/** Encoding and sending a mail is a quarter of a refuel's work, so a thread does it while drivers are served. */
 export function createMailer({ settings }: Pick<Context, 'settings'>): Mailer {
-  const transport = createTransport(
-    {
-      url: settings.smtpUrl,
-      // Otherwise smtp:// only tries STARTTLS, and sends passwords and codes in the clear without it.
-      requireTLS: !isLoopback(new URL(settings.smtpUrl).hostname),
-      pool: true,
-      maxConnections: MAIL_CONNECTIONS,
-      maxMessages: 1000,
-      maxRequeues: 1,
-      connectionTimeout: 10 * SECOND_MS,
-      greetingTimeout: 10 * SECOND_MS,
-      socketTimeout: 30 * SECOND_MS,
-      disableFileAccess: true,
-      disableUrlAccess: true,
-    },
-    { from: settings.mailFrom },
-  );
+  const smtp = {
+    url: settings.smtpUrl,
+    // Otherwise smtp:// only tries STARTTLS, and sends passwords and codes in the clear without it.
+    requireTLS: !isLoopback(new URL(settings.smtpUrl).hostname),
+    pool: true,
+    maxConnections: MAIL_CONNECTIONS,
+    maxMessages: 1000,
+    maxRequeues: 1,
+    connectionTimeout: 10 * SECOND_MS,
+    greetingTimeout: 10 * SECOND_MS,
+    socketTimeout: 30 * SECOND_MS,
+    disableFileAccess: true,
+    disableUrlAccess: true,
+  };
+  const thread = new Piscina<SendMailOptions, void>({
+    filename: new URL('./mail-thread.mjs', import.meta.url).href,
+    workerData: { smtp, defaults: { from: settings.mailFrom } },
+    execArgv: [],
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: Infinity,
+    concurrentTasksPerWorker: 4 * MAIL_CONNECTIONS,
+    // A thread that sleeps between tasks would not serve its open connections.
+    atomics: 'disabled',
+    recordTiming: false,
+    resourceLimits: { maxYoungGenerationSizeMb: 4 },
+  });
   return {
-    async send({ to, ...mail }) {
-      // As an object the address is one recipient, whatever characters it holds.
-      await transport.sendMail({ ...mail, to: { name: '', address: to } });
-    },
-    close: () => transport.close(),
+    // As an object the address is one recipient, whatever characters it holds.
+    send: ({ to, ...mail }) => thread.run({ to: { name: '', address: to }, ...mail }),
+    close: () => thread.destroy(),
   };
 }

@@ -27,7 +27,6 @@ export type PaymentOrder = Pick<
 
 export function newPayment(order: PaymentOrder, attempt: number, now: number): Payment {
   const payment: Payment = {
-    ...order,
     attempt,
     state: 'REQUESTED',
     capturedCents: 0,
@@ -39,6 +38,7 @@ export function newPayment(order: PaymentOrder, attempt: number, now: number): P
     createdAt: now,
     capturedAt: null,
     refundedAt: null,
+    ...order,
   };
   ask(payment, 'OPEN', order.amountCents, now);
   return payment;

@@ -1,4 +1,5 @@
 import { formatEuros } from '@petrol/contract';
+import rfdc from 'rfdc';
 import type { CallingPayment } from '../payments/payment';
 import { ask, isOverdue, recordAnswer, takeDueTry } from '../payments/payment-rules';
 import {
@@ -16,6 +17,9 @@ export interface Step<P> {
   calls: CallingPayment[];
   trail: TrailLine[];
 }
+
+/** Several times as fast as `structuredClone`. */
+const copy = rfdc();
 
 const PAYMENT_EVENTS: readonly string[] = ['PROVIDER_ANSWERED', 'REFUND_ORDERED', 'LOST_PAYMENT_DISMISSED'];
 const isPaymentEvent = (event: { type: string }): event is PaymentEvent =>
@@ -68,7 +72,7 @@ export function step<P extends Purchase, Event extends { type: string }>(
   events: (Event | PaymentEvent)[],
   now: number,
 ): Step<P> {
-  const after = structuredClone(before);
+  const after = copy(before);
   const trail: TrailLine[] = [];
   let summary = before.version === 0 ? '' : rules.summarise(before);
   const noteState = (): void => {

@@ -23,7 +23,6 @@ export type RefuelOrder = Pick<Refuel, 'stationId' | 'stationName' | 'tillMethod
 
 export function newRefuel(order: RefuelOrder, hold: PaymentOrder, now: number): Refuel {
   return {
-    ...order,
     id: hold.purchaseId,
     userId: hold.userId,
     version: 0,
@@ -58,6 +57,7 @@ export function newRefuel(order: RefuelOrder, hold: PaymentOrder, now: number): 
       unlockedOn: null,
       clear: 'UNSENT',
     },
+    ...order,
   };
 }
 
