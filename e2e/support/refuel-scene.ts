@@ -27,6 +27,12 @@ export const PAID = {
   settled: true,
 };
 export const VOIDED = { payment: { state: 'VOIDED', capturedCents: 0 }, receiptId: null };
+export const UNPAID = { status: 'FINISHED', payment: { state: 'UNPAID' }, paymentPending: false };
+
+export const refusal = (status: number, code: string) => ({
+  status,
+  body: { code, message: expect.stringMatching(/\w/) },
+});
 
 /** Repeats some assertions until they pass, moving the clock on by `stepMs` after each try. */
 async function eventually(world: World, stepMs: number, assert: () => void | Promise<void>): Promise<void> {

@@ -48,15 +48,19 @@ export function ask(payment: Payment, operation: ProviderOperation, cents: numbe
   // A refund that failed may be ordered again, and is then a new request.
   const requestId = `${payment.id}-${operation.toLowerCase()}${operation === 'REFUND' ? `-${now}` : ''}`;
   payment.refundId = null;
-  payment.call = { operation, cents, requestId, since: now, tries: 0, nextTryAt: now };
+  payment.call = { operation, cents, requestId, since: now, tries: 0, nextTryAt: now, overdue: false };
 }
 
 /** A hold that stands and that may still be captured. */
 export const isUsableHold = (payment: Payment): boolean =>
   payment.state === 'HELD' && !payment.refusal && payment.call?.operation !== 'VOID';
 
-export const isOverdue = (payment: Payment, now: number): boolean =>
-  payment.call !== null && now - payment.call.since >= OVERDUE_AFTER_MS;
+/** True once a call, when it has been out for too long. */
+export function markOverdue({ call }: Payment, now: number): boolean {
+  if (!call || call.overdue || now - call.since < OVERDUE_AFTER_MS) return false;
+  call.overdue = true;
+  return true;
+}
 
 const backOffMs = (tries: number): number =>
   Math.min(FIRST_BACK_OFF_MS * 2 ** (tries - 1), LONGEST_BACK_OFF_MS);

@@ -18,6 +18,8 @@ export interface ProviderCall {
   since: number;
   tries: number;
   nextTryAt: number;
+  /** It has been out for so long that the operator was told. */
+  overdue: boolean;
 }
 
 export interface ProviderIds {

@@ -10,7 +10,7 @@ export interface Purchase {
   version: number;
   /** By attempt. */
   payments: Payment[];
-  /** Each kind is opened once. */
+  /** Oldest first. A payment call opens one of its own, and any other kind is opened once. */
   incidents: IncidentKind[];
   refundOrdered: boolean;
 }

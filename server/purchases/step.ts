@@ -1,15 +1,8 @@
 import { formatEuros } from '@petrol/contract';
 import rfdc from 'rfdc';
 import type { CallingPayment } from '../payments/payment';
-import { ask, isOverdue, recordAnswer, takeDueTry } from '../payments/payment-rules';
-import {
-  openIncident,
-  paidWith,
-  type PaymentEvent,
-  type Purchase,
-  type PurchaseRules,
-  type TrailLine,
-} from './purchase';
+import { ask, markOverdue, recordAnswer, takeDueTry } from '../payments/payment-rules';
+import { paidWith, type PaymentEvent, type Purchase, type PurchaseRules, type TrailLine } from './purchase';
 
 export interface Step<P> {
   after: P;
@@ -29,7 +22,10 @@ function takePaymentEvent(draft: Purchase, event: PaymentEvent, now: number): Tr
   switch (event.type) {
     case 'PROVIDER_ANSWERED': {
       const payment = draft.payments.find(({ id }) => id === event.paymentId);
+      const wasRefused = Boolean(payment?.refusal);
       if (payment) recordAnswer(payment, event.call, event.answer, now);
+      if (event.call.operation === 'REFUND' && payment?.refusal && !wasRefused)
+        draft.incidents.push('REFUND_REFUSED');
       return {
         source: 'PAYMENT',
         text: `${event.call.operation} ${event.answer.outcome}: ${event.answer.detail}`,
@@ -49,14 +45,14 @@ function takePaymentEvent(draft: Purchase, event: PaymentEvent, now: number): Tr
 function planRefunds(draft: Purchase, now: number): void {
   const first = paidWith(draft);
   for (const payment of draft.payments) {
-    if (payment.state !== 'CAPTURED' || payment.call) continue;
-    if (payment.refusal) openIncident(draft, 'REFUND_REFUSED');
-    else if (draft.refundOrdered || payment !== first) ask(payment, 'REFUND', payment.capturedCents, now);
+    if (payment.state !== 'CAPTURED' || payment.call || payment.refusal) continue;
+    if (draft.refundOrdered || payment !== first) ask(payment, 'REFUND', payment.capturedCents, now);
   }
 }
 
 function takeDueCalls(draft: Purchase, now: number): CallingPayment[] {
-  if (draft.payments.some((payment) => isOverdue(payment, now))) openIncident(draft, 'PAYMENT_UNKNOWN');
+  for (const payment of draft.payments)
+    if (markOverdue(payment, now)) draft.incidents.push('PAYMENT_UNKNOWN');
   return draft.payments.filter((payment): payment is CallingPayment => takeDueTry(payment, now));
 }
 
