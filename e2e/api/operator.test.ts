@@ -2,6 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { describe, expect, it } from 'vitest';
 import { HOUR, PAID, useStage } from '../support/refuel-scene';
 import { SELLER } from '../support/site';
+import { withDatabase } from '../support/tables';
 
 const stage = useStage();
 const operator = () => stage.world.operator;
@@ -40,6 +41,25 @@ describe('the sales export', () => {
         paypal_id: expect.stringMatching(/\w/),
       }),
     ]);
+  });
+
+  it('lists each of 1,200 sales once, though they span pages and share one instant', async () => {
+    const scene = await paidScene();
+    await withDatabase(stage.world, (database) =>
+      database.query(
+        {
+          name: '',
+          text: `
+            insert into receipts overriding system value
+            select copied.* from generate_series(1, 1199) n, receipts model, jsonb_populate_record(model,
+              jsonb_build_object('id', 'copy' || n, 'source_id', 'copy' || n, 'serial', 10000 + n, 'email_due_at', null)) copied
+            where model.source_id = $1`,
+        },
+        [scene.id],
+      ),
+    );
+    const ids = (await salesOf(scene)).map((sale) => sale.purchase_id);
+    expect([ids.length, new Set(ids).size]).toEqual([1200, 1200]);
   });
 
   it('counts a sale at 00:30 in Germany to the German day', async () => {
