@@ -1,7 +1,7 @@
-import { type ImportResult, importResultSchema } from '@petrol/contract';
+import { counted, type ImportResult, importResultSchema } from '@petrol/contract';
 import { readFile } from 'node:fs/promises';
 import type { OperatorApi } from './operator-api';
-import { counted, printJson, printLine, printQuoted, Progress } from './terminal';
+import { printJson, printLine, printQuoted, Progress } from './terminal';
 
 const KINDS_SHOWN = 20;
 const LINES_SHOWN = 20;

@@ -1,9 +1,8 @@
-import { apiErrorSchema } from '@petrol/contract';
+import { apiErrorSchema, isLoopback } from '@petrol/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { z } from 'zod';
 import { EXIT_BAD_SETTING, Failure } from './failure';
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const TIMEOUT_MS = 600_000;
 
 function serverAddress(url: string | undefined): URL {
@@ -14,7 +13,7 @@ function serverAddress(url: string | undefined): URL {
       EXIT_BAD_SETTING,
     );
   }
-  if (address.protocol === 'http:' && !LOOPBACK.test(address.hostname)) {
+  if (address.protocol === 'http:' && !isLoopback(address.hostname)) {
     throw new Failure(
       `PUBLIC_URL: ${address.origin} is plain HTTP, which would expose the token. Use https.`,
       EXIT_BAD_SETTING,

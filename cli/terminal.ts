@@ -21,10 +21,6 @@ export function printJson(value: unknown): void {
   console.log(printable(JSON.stringify(value, null, 2), { lines: true }));
 }
 
-export function counted(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** One line that rewrites itself in a terminal. Elsewhere each stage gets a line. */
 export class Progress {
   #stage = '';

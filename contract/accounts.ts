@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { fuelSchema, idSchema, textSchema, timeSchema } from './fields';
 import { FEEDBACK_MAX_LENGTH, PASSWORD_MAX_LENGTH, PASSWORD_MIN_LENGTH } from './limits';
 
-export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email('Enter an e-mail address'));
+const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email('Enter an e-mail address'));
 const passwordSchema = z.string().min(1, 'Enter your password').max(PASSWORD_MAX_LENGTH);
 const newPasswordSchema = z
   .string()
@@ -58,4 +58,3 @@ export const feedbackSchema = z.object({
   text: z.string(),
   createdAt: timeSchema,
 });
-export type Feedback = z.infer<typeof feedbackSchema>;

@@ -46,6 +46,6 @@ export const fundingSchema = z.object({
 });
 export type Funding = z.infer<typeof fundingSchema>;
 
-export const idempotencyKeySchema = textSchema.min(1).max(255);
+const idempotencyKeySchema = textSchema.min(1).max(255);
 export const idempotencyHeadersSchema = z.object({ 'idempotency-key': idempotencyKeySchema.optional() });
 export const keyParamsSchema = z.object({ key: idempotencyKeySchema });

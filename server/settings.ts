@@ -1,3 +1,4 @@
+import { isLoopback } from '@petrol/contract';
 import { readFileSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
@@ -37,9 +38,6 @@ export class SettingsError extends Error {
 }
 
 const PAYPAL_LIVE_HOSTS = ['api-m.paypal.com', 'api.paypal.com'];
-
-export const isLoopback = (host: string): boolean =>
-  ['localhost', '::1', '[::1]'].includes(host) || (isIP(host) === 4 && host.startsWith('127.'));
 
 const required = z.string('must be set');
 const wholeNumber = (min: number, max: number): z.ZodType<number, string> =>

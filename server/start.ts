@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 import type { DestinationStream } from 'pino';
-import { startAccounts } from './accounts/accounts';
 import { SignInTokens } from './accounts/sign-in-tokens';
+import { startAccounts } from './accounts/start';
 import { type Clock, systemClock } from './clock';
 import type { Context } from './context';
 import { openDatabase } from './database/open';

@@ -13,8 +13,6 @@ interface Props {
   title?: string;
   /** What the back arrow does, if not going back. A tab has no arrow. */
   onBack?: () => void;
-  /** An icon button at the header's end. */
-  headerAction?: ReactNode;
   /** Stays under the header while the content scrolls. */
   pinned?: ReactNode;
   /** A banner above the content, which scrolls into view as it appears. */
@@ -35,7 +33,6 @@ export function useBottomClearance(): number {
 export function Screen({
   title,
   onBack,
-  headerAction,
   pinned,
   news,
   footer,
@@ -62,7 +59,7 @@ export function Screen({
           <AppText role="heading" variant="title" centred maxFontSizeMultiplier={1.3} style={styles.fill}>
             {title}
           </AppText>
-          <View style={styles.corner}>{headerAction}</View>
+          <View style={styles.corner} />
         </View>
       ) : null}
       {pinned ? <View style={styles.pinned}>{pinned}</View> : null}

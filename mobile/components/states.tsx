@@ -51,7 +51,7 @@ export function SignInPrompt({ message }: { message: string }): ReactElement {
   return <EmptyState icon="person-outline" title="You are not signed in" message={message} action={action} />;
 }
 
-export function Skeleton({ height }: { height: number }): ReactElement {
+function Skeleton({ height }: { height: number }): ReactElement {
   const opacity = usePulse().interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.5, 1] });
   return (
     <Animated.View

@@ -1,12 +1,13 @@
 import { distanceM, type Position, type Station, STATIONS_MAX_LIMIT } from '@petrol/contract';
 import { useState } from 'react';
 import { type Area, frameAround, frameMatches, GERMANY } from '@/rules/map-area';
+import { roughly } from '@/rules/stations';
 import { type Fix, locateAgain } from '@/services/position';
 import { stationsApi } from '@/store/api/stations';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { placeFound } from '@/store/slices/browsing';
 import { usePosition } from './use-position';
-import { roughly, type StationsNear, useStationsNear } from './use-stations';
+import { type StationsNear, useStationsNear } from './use-stations';
 import { type Task, useTask } from './use-task';
 
 /** Farther out, the stations that one request returns would fill only the middle of the map. */

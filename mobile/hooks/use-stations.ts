@@ -1,6 +1,6 @@
 import type { Position, Station } from '@petrol/contract';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { nearestFirst } from '@/rules/stations';
+import { nearestFirst, roughly } from '@/rules/stations';
 import { failureOf } from '@/store/api/failure';
 import { useGetStationQuery, useListStationsQuery } from '@/store/api/stations';
 import { useAppSelector } from '@/store/hooks';
@@ -20,12 +20,6 @@ function useLoading({ error, refetch }: { error?: unknown; refetch: () => unknow
   const offline = !online || (error !== undefined && failureOf(error).code === 'NO_REPLY');
   return { offline, error, retry: () => void refetch() };
 }
-
-/** To about a kilometre: a small move asks nothing new, and the server learns no exact position. */
-export const roughly = ({ lat, lng }: Position): Position => ({
-  lat: Number(lat.toFixed(2)),
-  lng: Number(lng.toFixed(2)),
-});
 
 export interface StationsNear extends Loading {
   /** Nearest first. Those seen before stand in until the server has answered. */

@@ -7,22 +7,15 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, useEffect, useRef, useState } from 'react';
-import { PickPumpScreen } from '@/app/refuel/pick-pump';
-import { PrepayScreen } from '@/app/refuel/prepay';
-import { RefuelScreen } from '@/app/refuel/progress';
-import { SignInScreen, SignUpScreen } from '@/app/welcome/credentials';
-import { PaymentSetupScreen } from '@/app/welcome/payment-setup';
-import { WelcomeScreen } from '@/app/welcome/welcome';
 import { PillTabBar } from '@/components/pill-tab-bar';
 import { PromptHost } from '@/components/prompts';
 import { RefuelWatch } from '@/components/refuel/refuel-watch';
+import { useDriverSync } from '@/hooks/use-driver-sync';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
-import { useGetDriverQuery } from '@/store/api/account';
-import { useListMethodsQuery } from '@/store/api/methods';
 import { useDriver } from '@/store/hooks';
 import { usePalette, useScheme } from '@/theme';
-import { linking, type RootParams, type ScreenTable } from './routes';
-import { TAB_SCREENS, TAB_STACK_SCREENS, TabEffects } from './tab-screens';
+import { linking, type RootParams } from './routes';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -38,17 +31,11 @@ function Tabs(): ReactElement {
   );
 }
 
-const SCREENS: ScreenTable<RootParams> = {
-  Tabs,
-  Welcome: WelcomeScreen,
-  SignIn: SignInScreen,
-  SignUp: SignUpScreen,
-  PaymentSetup: PaymentSetupScreen,
-  PickPump: PickPumpScreen,
-  Prepay: PrepayScreen,
-  Refuel: RefuelScreen,
-  ...TAB_STACK_SCREENS,
-};
+/** A component of its own, so that its queries do not redraw the navigator. */
+function DriverSync(): null {
+  useDriverSync();
+  return null;
+}
 
 export function Navigator({ onReady }: { onReady: () => void }): ReactElement {
   const navigation = useNavigationContainerRef<RootParams>();
@@ -58,9 +45,6 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactElement {
   const animation = useReducedMotion() ? 'none' : 'default';
   const palette = usePalette();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
-
-  useGetDriverQuery(undefined, { skip: !signedIn });
-  useListMethodsQuery(undefined, { skip: !signedIn });
 
   const wasSignedIn = useRef(signedIn);
   useEffect(() => {
@@ -85,11 +69,11 @@ export function Navigator({ onReady }: { onReady: () => void }): ReactElement {
           initialRouteName={signedIn ? 'Tabs' : 'Welcome'}
           screenOptions={{ headerShown: false, animation }}
         >
-          {entriesOf(SCREENS).map(([name, screen]) => (
+          {entriesOf({ Tabs, ...STACK_SCREENS }).map(([name, screen]) => (
             <Stack.Screen key={name} name={name} component={screen} />
           ))}
         </Stack.Navigator>
-        <TabEffects />
+        <DriverSync />
         {ready && signedIn && <RefuelWatch navigation={navigation} />}
       </PromptHost>
     </NavigationContainer>

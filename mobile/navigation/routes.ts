@@ -2,17 +2,24 @@ import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/na
 import { createURL } from 'expo-linking';
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
-import { TAB_PATHS, TAB_STACK_PATHS, type TabParams, type TabStackParams } from './tab-routes';
 
-export type RootParams = TabStackParams & {
+export type TabParams = { Map: undefined; Tickets: undefined; Receipts: undefined; Account: undefined };
+
+export type RootParams = {
   Welcome: undefined;
   SignIn: undefined;
   SignUp: undefined;
+  ResetPassword: { email?: string } | undefined;
   PaymentSetup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Station: { stationId: string };
   PickPump: { stationId: string };
   Prepay: { stationId: string; pump: number };
   Refuel: { sessionId: string };
+  WashShop: { stationId: string };
+  Ticket: { ticketId: string };
+  Receipt: { receiptId: string };
+  Feedback: undefined;
 };
 
 export interface ScreenProps<Name extends keyof RootParams> {
@@ -39,12 +46,17 @@ export const linking = (): LinkingOptions<RootParams> => ({
       Welcome: 'welcome',
       SignIn: 'sign-in',
       SignUp: 'sign-up',
+      ResetPassword: 'reset-password',
       PaymentSetup: 'payment-setup',
-      Tabs: { screens: TAB_PATHS },
+      Tabs: { screens: { Map: 'map', Tickets: 'tickets', Receipts: 'receipts', Account: 'account' } },
+      Station: 'stations/:stationId',
       PickPump: 'stations/:stationId/pumps',
       Prepay: { path: 'stations/:stationId/pumps/:pump', parse: { pump: Number } },
       Refuel: 'refuels/:sessionId',
-      ...TAB_STACK_PATHS,
+      WashShop: 'stations/:stationId/wash',
+      Ticket: 'tickets/:ticketId',
+      Receipt: 'receipts/:receiptId',
+      Feedback: 'feedback',
     },
   },
 });

@@ -1,5 +1,5 @@
-import type { Ticket } from '@petrol/contract';
-import { counted, isUsable } from './tickets';
+import { counted, type Ticket } from '@petrol/contract';
+import { isUsable } from './tickets';
 
 export function signOutWarning(receiptsWithUnsentNotes: number): string {
   if (receiptsWithUnsentNotes === 0)

@@ -16,8 +16,8 @@ export interface Pin {
   y: number;
 }
 
-export const LABEL_SIZE: Size = { width: 68, height: 44 };
-export const DOT_SIZE: Size = { width: 24, height: 24 };
+const LABEL_SIZE: Size = { width: 68, height: 44 };
+const DOT_SIZE: Size = { width: 24, height: 24 };
 /** Each pin is a native view, and a phone's map stutters with many hundreds. */
 const MOST_LABELS = 40;
 const MOST_PINS = 150;

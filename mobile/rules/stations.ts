@@ -33,6 +33,12 @@ export function formatAge(time: string, nowMs: number): string {
   return hours < 48 ? `${hours} h ago` : `${Math.floor(hours / 24)} days ago`;
 }
 
+/** A small move then asks nothing new, and the server learns no exact position. Two places are about a kilometre. */
+export const roughly = ({ lat, lng }: Position, places = 2): Position => ({
+  lat: Number(lat.toFixed(places)),
+  lng: Number(lng.toFixed(places)),
+});
+
 export function nearestFirst(stations: Station[], from: Position): Station[] {
   return stations
     .map((station) => ({ station, metres: distanceM(from, station) }))

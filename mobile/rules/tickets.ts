@@ -12,5 +12,3 @@ export const sortTickets = (tickets: Ticket[], nowMs: number): Ticket[] =>
   );
 
 export const formatCode = (code: string): string => `${code.slice(0, 3)} ${code.slice(3)}`;
-
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

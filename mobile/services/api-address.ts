@@ -1,6 +1,5 @@
+import { isLoopback } from '@petrol/contract';
 import { Platform } from 'react-native';
-
-const LOOPBACK = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$)/;
 
 interface Build {
   configured: string | undefined;
@@ -12,7 +11,8 @@ interface Build {
 export function resolveApiAddress({ configured, pageOrigin, release }: Build): string {
   const address = configured?.trim().replace(/\/+$/, '') || pageOrigin;
   if (!address) throw new Error('EXPO_PUBLIC_API_URL was not set when this app was built.');
-  const trustedByBrowser = pageOrigin !== null && (address === pageOrigin || LOOPBACK.test(address));
+  const trustedByBrowser =
+    pageOrigin !== null && (address === pageOrigin || isLoopback(URL.parse(address)?.hostname ?? ''));
   if (release && !/^https:\/\//i.test(address) && !trustedByBrowser) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an HTTPS address, but this app was built with ${address}.`);
   }

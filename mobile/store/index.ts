@@ -11,11 +11,15 @@ import { eraseToken } from '@/services/token-storage';
 import { api } from './api/base';
 import { persisted } from './persistence';
 import { attemptsSlice } from './slices/attempts';
+import { browsingSlice } from './slices/browsing';
 import { deviceSlice } from './slices/device';
 import { driverSlice } from './slices/driver';
+import { receiptsSlice } from './slices/receipts';
 import { refuelsSlice } from './slices/refuels';
+import { seenStationsSlice } from './slices/seen-stations';
 import { signedOut, signInSlice, tokenRefused } from './slices/sign-in';
-import { tabReducers } from './tab-reducers';
+import { ticketsSlice } from './slices/tickets';
+import { unsentNotesSlice } from './slices/unsent-notes';
 
 const reducer = combineReducers({
   [api.reducerPath]: api.reducer,
@@ -24,7 +28,11 @@ const reducer = combineReducers({
   driver: persisted(driverSlice, { outlastsExpiry: true }),
   attempts: persisted(attemptsSlice, { outlastsExpiry: true }),
   refuels: persisted(refuelsSlice, { outlastsExpiry: true }),
-  ...tabReducers,
+  unsentNotes: persisted(unsentNotesSlice, { outlastsExpiry: true }),
+  browsing: persisted(browsingSlice),
+  seenStations: persisted(seenStationsSlice),
+  receipts: persisted(receiptsSlice),
+  tickets: persisted(ticketsSlice),
 });
 
 const signOutEffects = createListenerMiddleware();

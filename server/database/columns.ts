@@ -1,10 +1,11 @@
 import { getTableColumns, type InferSelectModel, type SQL, sql } from 'drizzle-orm';
 import { customType, type PgTable } from 'drizzle-orm/pg-core';
+import { toIso } from '../clock';
 
 /** A `timestamptz` that the code sees as milliseconds, like the clock's. */
 export const instant = customType<{ data: number; driverData: string }>({
   dataType: () => 'timestamp with time zone',
-  toDriver: (ms) => new Date(ms).toISOString(),
+  toDriver: (ms) => toIso(ms),
   fromDriver: (text) => Date.parse(text),
 });
 

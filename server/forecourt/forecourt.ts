@@ -33,7 +33,7 @@ export class Forecourt {
     greet(channel, clock, {
       authenticate,
       onError: (err) => log.error({ err }, 'A station could not be authenticated'),
-      admit: (_channel, stationId) => {
+      admit: (stationId) => {
         this.drop(stationId, 'Replaced by a newer connection');
         this.links.set(stationId, new StationLink(stationId, channel, clock, this.listener));
       },

@@ -10,7 +10,7 @@ export const WRONG_STATE = 'ERR 403 Method is issued in wrong connection state';
 export interface Doorman {
   /** Resolves to the station's id, or to null for a wrong key. */
   authenticate(accessKey: string, secret: string): Promise<string | null>;
-  admit(channel: Channel, stationId: string): void;
+  admit(stationId: string): void;
   onError(error: unknown): void;
 }
 
@@ -27,7 +27,7 @@ export function greet(channel: Channel, clock: Clock, doorman: Doorman): void {
       const stationId = await doorman.authenticate(accessKey, secret);
       reply(stationId ? 'OK' : 'ERR 401 SiteAccessKey and/or secret are not valid');
       if (!stationId) channel.quit('Authentication failed');
-      else if (channel.isOpen) doorman.admit(channel, stationId);
+      else if (channel.isOpen) doorman.admit(stationId);
     } catch (error) {
       doorman.onError(error);
       reply('ERR 500 Internal server error');

@@ -2,7 +2,7 @@ import iconv from 'iconv-lite';
 import { isUtf8 } from 'node:buffer';
 
 export const CHARSETS: readonly string[] = ['UTF-8', 'ISO-8859-1', 'WINDOWS-1252'];
-export const LONGEST_LINE_BYTES = 2048;
+const LONGEST_LINE_BYTES = 2048;
 const LINE_FEED = 0x0a;
 
 /** Cuts frames into lines. A frame may hold several lines, or part of one. */

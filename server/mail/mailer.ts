@@ -1,8 +1,8 @@
+import { isLoopback } from '@petrol/contract';
 import type { SendMailOptions } from 'nodemailer';
 import { Piscina } from 'piscina';
 import { SECOND_MS } from '../clock';
 import type { Context } from '../context';
-import { isLoopback } from '../settings';
 
 export interface Mail {
   to: string;

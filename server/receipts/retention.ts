@@ -9,7 +9,7 @@ import { receipts } from './tables';
 const RETENTION_YEARS = 8;
 
 /** Receipts issued before this have been kept for as long as the law asks. */
-export function retentionStart(now: number): number {
+function retentionStart(now: number): number {
   const year = new Date(toGermanWallTime(now)).getUTCFullYear();
   return fromGermanWallTime(Date.UTC(year - RETENTION_YEARS, 0, 1));
 }

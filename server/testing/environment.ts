@@ -18,7 +18,7 @@ export const ENVIRONMENT = {
 };
 
 /** Removed when the test ends. */
-export function temporaryFolder(): string {
+function temporaryFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'petrol-test-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   return folder;

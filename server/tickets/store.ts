@@ -31,11 +31,8 @@ export class WashStore extends SqlPurchaseStore<Wash, typeof washes> {
   private readonly byCode = this.issued('by-code', 'station_id = $1 and code = $2');
   private readonly byQrPayload = this.issued('by-qr', 'station_id = $1 and qr_payload = $2');
 
-  constructor(
-    private readonly rows: Database,
-    onReceipt: () => void,
-  ) {
-    super(rows, {
+  constructor(database: Database, onReceipt: () => void) {
+    super(database, {
       kind: 'WASH',
       table: washes,
       toRow: (wash) => ({ ...wash, dueAt: nextDueAt(wash) }),
@@ -46,7 +43,7 @@ export class WashStore extends SqlPurchaseStore<Wash, typeof washes> {
   }
 
   async offer(programmeId: string, userId: string, now: number): Promise<Offer | undefined> {
-    return (await this.rows.query<Offer>(OFFER, [programmeId, userId, toIso(now - PATIENCE_MS)]))[0];
+    return (await this.database.query<Offer>(OFFER, [programmeId, userId, toIso(now - PATIENCE_MS)]))[0];
   }
 
   async tickets(userId: string): Promise<IssuedWash[]> {

@@ -30,7 +30,7 @@ export type Effect = Verdict | Mishap;
 /** Strikes every call that matches each field given, `times` times or until it is removed. */
 export type Fault = Effect & Partial<Call> & { times?: number };
 
-export const isMishap = (effect: Effect): effect is Mishap =>
+const isMishap = (effect: Effect): effect is Mishap =>
   effect.effect === 'hang' || effect.effect === 'reset' || effect.effect === 'status';
 
 const MATCHED_FIELDS = ['operation', 'cents', 'customId', 'payer'] as const;

@@ -84,7 +84,6 @@ function Prepay({ station, pump }: { station: Station; pump: number }): ReactEle
         ) : null}
         <Button
           label={waiting ? 'Confirming…' : `Confirm pump ${pump}`}
-
           busy={waiting}
           disabled={!waiting && (!cents || obstacle !== null)}
           onPress={confirm}

@@ -19,7 +19,7 @@ import { AccessibilityInfo, Linking, Platform } from 'react-native';
 import { forgetDriver, signOut } from '@/store/account-actions';
 import { ANNA, FUELLING, PAID, READY, STATION } from '@/testing/refuel-samples';
 
-jest.mock('@/navigation/tab-screens', () => {
+jest.mock('@/app/(tabs)/map/map', () => {
   const { useNavigation } = require('@react-navigation/native');
   const { Button } = require('react-native');
   function MapScreen() {
@@ -32,7 +32,7 @@ jest.mock('@/navigation/tab-screens', () => {
       />
     );
   }
-  return { TAB_SCREENS: { Map: MapScreen }, TAB_STACK_SCREENS: {}, TabEffects: () => null };
+  return { MapScreen };
 });
 
 const POLL = 'GET /sessions/refuel-1';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
-import { WelcomePicture } from '@/components/welcome-picture';
+import { WelcomePicture } from '@/components/welcome/welcome-picture';
 import { fromMapTo } from '@/navigation/moves';
 import { useAppSelector } from '@/store/hooks';
 import { RADIUS, SPACE, themedStyles } from '@/theme';

@@ -49,12 +49,7 @@ export function PumpDisplay({
           <AppText variant="label" colour="onBarMuted">
             {label}
           </AppText>
-          <AppText
-            variant="display"
-            colour="onBar"
-
-            style={styles.figure}
-          >
+          <AppText variant="display" colour="onBar" style={styles.figure}>
             {figure}
           </AppText>
           {detail ? (

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePosition } from '@/hooks/use-position';
 import { needsDriver, stageOf } from '@/rules/refuel-stage';
-import { formatDistance } from '@/rules/stations';
+import { formatDistance, roughly } from '@/rules/stations';
 import { useListStationsQuery } from '@/store/api/stations';
 import { useAppSelector } from '@/store/hooks';
 import { selectRefuels, selectUnansweredChoice } from '@/store/slices/refuels';
@@ -13,8 +13,8 @@ import { SPACE } from '@/theme';
 import { ActionBar } from './action-bar';
 
 const MOST_OFFERS = 3;
-/** Steps of about 100 m, so that a wandering fix does not ask the server again and again. */
-const coarse = (degrees: number): number => Number(degrees.toFixed(3));
+/** Steps of about 100 m. */
+const DEGREE_PLACES = 3;
 
 /** "Refuel here" for the station that the driver stands at, or for each of them, nearest first. */
 export function RefuelOffer(): ReactElement | null {
@@ -22,7 +22,7 @@ export function RefuelOffer(): ReactElement | null {
   const { status, position } = usePosition();
   const here = status === 'PRECISE' ? position : null;
   const { data: nearby = [] } = useListStationsQuery(
-    here ? { lat: coarse(here.lat), lng: coarse(here.lng), limit: 10 } : skipToken,
+    here ? { ...roughly(here, DEGREE_PLACES), limit: 10 } : skipToken,
   );
   const occupied = useAppSelector(
     (state) =>

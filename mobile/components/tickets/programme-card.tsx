@@ -1,8 +1,7 @@
-import { formatEuros, type PaymentMethod, type Ticket, type WashProgramme } from '@petrol/contract';
+import { counted, formatEuros, type PaymentMethod, type Ticket, type WashProgramme } from '@petrol/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePayment } from '@/hooks/use-payment';
-import { counted } from '@/rules/tickets';
 import { useBuyTicketMutation } from '@/store/api/tickets';
 import { AppText } from '../app-text';
 import { Banner } from '../banner';

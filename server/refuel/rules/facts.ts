@@ -46,7 +46,7 @@ export const tillHasToAnswer = ({ sale, dialogue }: Refuel): boolean =>
 export const isPaymentPending = ({ payments }: Refuel): boolean => payments.some(({ call }) => call !== null);
 
 /** One attempt at a time, until its outcome is known. */
-export const isAttemptOpen = ({ payments }: Refuel): boolean =>
+const isAttemptOpen = ({ payments }: Refuel): boolean =>
   payments.some(
     (payment) => payment.state === 'REQUESTED' || payment.state === 'LOST' || isUsableHold(payment),
   );

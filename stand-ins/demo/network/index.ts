@@ -1,3 +1,2 @@
 export { pricesCsv, stationsCsv } from './csv';
 export { generateNetwork, type MadeUpStation } from './generate';
-export { TOWNS } from './places';

@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useEnter } from '@/hooks/use-enter';
 import { useTask } from '@/hooks/use-task';
-import { Button } from './button';
-import { EmailField } from './email-field';
-import { PasswordField } from './password-field';
-import { Screen } from './screen';
+import { Button } from '../button';
+import { EmailField } from '../email-field';
+import { PasswordField } from '../password-field';
+import { Screen } from '../screen';
 
 const WAYS = {
   signIn: {
@@ -41,9 +41,7 @@ export function CredentialsForm({ way }: { way: keyof typeof WAYS }): ReactEleme
       <EmailField
         control={control}
         name="email"
-
         hint={way === 'signUp' ? 'Your receipts go to this address.' : undefined}
-
         returnKeyType="next"
         onSubmitEditing={() => setFocus('password')}
       />
