@@ -53,7 +53,18 @@ export function IconRow({ icon, tone, title, detail, children }: IconRowProps): 
   );
 }
 
+/** Lines of text beside a figure, which moves below them when large text would squeeze them. */
+export function FigureRow({ figure, children }: { figure: ReactNode; children: ReactNode }): ReactElement {
+  return (
+    <View style={layout.flow}>
+      <View style={[layout.words, styles.roomy]}>{children}</View>
+      {figure}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   detail: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.l },
+  roomy: { minWidth: '55%' },
   value: { flexGrow: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -1,12 +1,10 @@
 import { formatEuros, type Ticket, type TicketStatus, ticketStatusAt } from '@petrol/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { TicketCard } from '@/components/card';
-import { layout } from '@/components/layout';
-import { DetailRow } from '@/components/rows';
+import { DetailRow, FigureRow } from '@/components/rows';
 import { Screen } from '@/components/screen';
 import { EmptyState, ErrorState, LoadingState, SignInPrompt } from '@/components/states';
 import { TicketCodes } from '@/components/tickets/ticket-codes';
@@ -31,17 +29,14 @@ function WashTicket({ ticket }: { ticket: Ticket }): ReactElement {
   const nowMs = useNow(10_000);
   const status = ticketStatusAt(ticket, nowMs);
   const head = (
-    <View style={layout.row}>
-      <View style={layout.words}>
-        <AppText role="heading" aria-level={2} variant="title">
-          {ticket.programmeName}
-        </AppText>
-        <AppText variant="small" colour="muted">
-          {ticket.stationName}
-        </AppText>
-      </View>
-      <TicketStatusTag ticket={ticket} nowMs={nowMs} />
-    </View>
+    <FigureRow figure={<TicketStatusTag ticket={ticket} nowMs={nowMs} />}>
+      <AppText role="heading" aria-level={2} variant="title">
+        {ticket.programmeName}
+      </AppText>
+      <AppText variant="small" colour="muted">
+        {ticket.stationName}
+      </AppText>
+    </FigureRow>
   );
   return (
     <>

@@ -8,7 +8,7 @@ import { AppText } from '../app-text';
 import { Card } from '../card';
 import { CardTitle } from '../card-title';
 import { layout } from '../layout';
-import { DetailRow } from '../rows';
+import { DetailRow, FigureRow } from '../rows';
 import { StaleTag } from './station-tags';
 
 export function PricesCard({ station }: { station: Station }): ReactElement {
@@ -19,8 +19,14 @@ export function PricesCard({ station }: { station: Station }): ReactElement {
       {FUELS.map((fuel) => {
         const price = priceOf(station, fuel);
         return (
-          <View key={fuel} accessible style={layout.row}>
-            <View style={layout.words}>
+          <View key={fuel} accessible>
+            <FigureRow
+              figure={
+                <AppText variant={price ? 'headline' : 'small'} colour={price ? 'text' : 'muted'}>
+                  {price ? formatUnitPrice(price.priceEurPerLitre) : 'No price'}
+                </AppText>
+              }
+            >
               <AppText variant="strong">{FUEL_NAMES[fuel]}</AppText>
               {price && (
                 <View style={layout.flow}>
@@ -30,10 +36,7 @@ export function PricesCard({ station }: { station: Station }): ReactElement {
                   <StaleTag price={price} nowMs={nowMs} />
                 </View>
               )}
-            </View>
-            <AppText variant={price ? 'headline' : 'small'} colour={price ? 'text' : 'muted'}>
-              {price ? formatUnitPrice(price.priceEurPerLitre) : 'No price'}
-            </AppText>
+            </FigureRow>
           </View>
         );
       })}

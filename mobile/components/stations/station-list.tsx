@@ -17,6 +17,7 @@ import { AppText } from '../app-text';
 import { CardButton, CardList } from '../card-list';
 import { Chip } from '../chip';
 import { layout } from '../layout';
+import { FigureRow } from '../rows';
 import { EmptyState, LoadingState } from '../states';
 import { OpenTag, StaleTag } from './station-tags';
 
@@ -32,17 +33,18 @@ function StationRow({ station, driver, offline, nowMs, onPress }: RowProps): Rea
   const price = priceOf(station, useFuel());
   return (
     <CardButton onPress={onPress}>
-      <View style={layout.row}>
-        <View style={layout.words}>
-          <AppText variant="label" colour="muted">
-            {brandOf(station)}
+      <FigureRow
+        figure={
+          <AppText variant={price ? 'title' : 'small'} colour={price ? 'text' : 'muted'}>
+            {price ? formatUnitPrice(price.priceEurPerLitre) : 'No price'}
           </AppText>
-          <AppText variant="strong">{station.name}</AppText>
-        </View>
-        <AppText variant={price ? 'title' : 'small'} colour={price ? 'text' : 'muted'}>
-          {price ? formatUnitPrice(price.priceEurPerLitre) : 'No price'}
+        }
+      >
+        <AppText variant="label" colour="muted">
+          {brandOf(station)}
         </AppText>
-      </View>
+        <AppText variant="strong">{station.name}</AppText>
+      </FigureRow>
       <View style={layout.flow}>
         <OpenTag station={station} offline={offline} />
         <AppText variant="small" colour="muted" style={styles.spare}>

@@ -1,13 +1,12 @@
 import { counted, formatEuros, type PaymentMethod, type Ticket, type WashProgramme } from '@petrol/contract';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { usePayment } from '@/hooks/use-payment';
 import { useBuyTicketMutation } from '@/store/api/tickets';
 import { AppText } from '../app-text';
 import { Banner } from '../banner';
 import { Button } from '../button';
 import { Card } from '../card';
-import { layout } from '../layout';
+import { FigureRow } from '../rows';
 
 interface Props {
   programme: WashProgramme;
@@ -35,17 +34,14 @@ export function ProgrammeCard({ programme, method, onBought }: Props): ReactElem
 
   return (
     <Card>
-      <View style={layout.row}>
-        <View style={layout.words}>
-          <AppText role="heading" aria-level={2} variant="title">
-            {name}
-          </AppText>
-          <AppText variant="small" colour="muted">
-            Valid for {counted(validityDays, 'day')}
-          </AppText>
-        </View>
-        <AppText variant="headline">{formatEuros(priceCents)}</AppText>
-      </View>
+      <FigureRow figure={<AppText variant="headline">{formatEuros(priceCents)}</AppText>}>
+        <AppText role="heading" aria-level={2} variant="title">
+          {name}
+        </AppText>
+        <AppText variant="small" colour="muted">
+          Valid for {counted(validityDays, 'day')}
+        </AppText>
+      </FigureRow>
       {unanswered ? (
         <Banner
           tone="warning"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { CardButton, CardList } from '@/components/card-list';
 import { layout } from '@/components/layout';
+import { FigureRow } from '@/components/rows';
 import { EmptyState } from '@/components/states';
 import { StoredListScreen, useWhileInView } from '@/components/stored-list-screen';
 import { Tag } from '@/components/tag';
@@ -36,19 +37,20 @@ function ReceiptRow({ receipt }: { receipt: Receipt }): ReactElement {
   const mailFailed = receipt.emailStatus === 'FAILED';
   return (
     <CardButton onPress={() => navigation.navigate('Receipt', { receiptId: receipt.id })}>
-      <View style={layout.row}>
-        <View style={layout.words}>
-          <AppText variant="strong" numberOfLines={2}>
-            {receipt.stationName}
+      <FigureRow
+        figure={
+          <AppText variant="strong" style={refundedAt !== null && styles.refunded}>
+            {formatEuros(receipt.grossCents)}
           </AppText>
-          <AppText variant="small" colour="muted">
-            {formatDate(receipt.issuedAt)} · {bought}
-          </AppText>
-        </View>
-        <AppText variant="strong" style={[styles.amount, refundedAt !== null && styles.refunded]}>
-          {formatEuros(receipt.grossCents)}
+        }
+      >
+        <AppText variant="strong" numberOfLines={2}>
+          {receipt.stationName}
         </AppText>
-      </View>
+        <AppText variant="small" colour="muted">
+          {formatDate(receipt.issuedAt)} · {bought}
+        </AppText>
+      </FigureRow>
       {(refundedAt !== null || mailFailed || unsent) && (
         <View style={layout.flow}>
           {refundedAt !== null && <Tag label="Refunded" tone="success" />}
@@ -90,6 +92,5 @@ export function ReceiptsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   month: { justifyContent: 'space-between', paddingTop: SPACE.s, paddingHorizontal: SPACE.xs },
-  amount: { flexShrink: 0 },
   refunded: { textDecorationLine: 'line-through' },
 });
