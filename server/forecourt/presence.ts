@@ -9,6 +9,7 @@ import type { StationLink } from './station-link';
 
 // A process lives by the database's time and real timers, since other processes judge it.
 const RENEW_EVERY_MS = 3 * SECOND_MS;
+const GATHER_MS = 50;
 const WRITE_AGAIN_MS = SECOND_MS;
 const ARRIVALS = 'station_arrived';
 
@@ -126,6 +127,8 @@ export class Presence {
         await sleep(WRITE_AGAIN_MS);
         for (const link of links) this.note(link);
       }
+      // Only those that follow closely wait, so a lone station is known at once.
+      await sleep(GATHER_MS);
     }
     this.writing = null;
   }
