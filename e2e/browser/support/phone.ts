@@ -123,8 +123,21 @@ export class Phone {
     return popup;
   }
 
+  /** A fading sheet has neither its colours nor its role yet. Spinners never end, and don't count. */
+  private async comesToRest(): Promise<void> {
+    await this.page.waitForFunction(() => {
+      const moving = document
+        .getAnimations()
+        .some(
+          ({ playState, effect }) => playState === 'running' && effect?.getTiming().iterations !== Infinity,
+        );
+      return !moving && !document.querySelector('[aria-modal]:not([role=dialog])');
+    });
+  }
+
   /** What axe rates serious or critical on this screen. */
   async accessibilityFaults(): Promise<string[]> {
+    await this.comesToRest();
     if (!(await this.page.evaluate('Boolean(window.axe)'))) await this.page.evaluate(axe.source);
     const { violations } = await this.page.evaluate<axe.AxeResults>(
       "axe.run({ resultTypes: ['violations'] })",
