@@ -20,4 +20,5 @@ test('a browser may also use its own origin and loopback', () => {
   expect(inBrowser('')).toBe('http://192.168.1.5:8080');
   expect(inBrowser('http://127.0.0.1:3000')).toBe('http://127.0.0.1:3000');
   expect(() => inBrowser('http://localhost.example.org')).toThrow('must be an HTTPS address');
+  expect(() => inBrowser('ws://localhost:3000')).toThrow('must be an HTTPS address');
 });

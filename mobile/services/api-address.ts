@@ -8,11 +8,15 @@ interface Build {
   release: boolean;
 }
 
+function isLocalHttp(address: string): boolean {
+  const url = URL.parse(address);
+  return url?.protocol === 'http:' && isLoopback(url.hostname);
+}
+
 export function resolveApiAddress({ configured, pageOrigin, release }: Build): string {
   const address = configured?.trim().replace(/\/+$/, '') || pageOrigin;
   if (!address) throw new Error('EXPO_PUBLIC_API_URL was not set when this app was built.');
-  const trustedByBrowser =
-    pageOrigin !== null && (address === pageOrigin || isLoopback(URL.parse(address)?.hostname ?? ''));
+  const trustedByBrowser = pageOrigin !== null && (address === pageOrigin || isLocalHttp(address));
   if (release && !/^https:\/\//i.test(address) && !trustedByBrowser) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an HTTPS address, but this app was built with ${address}.`);
   }
