@@ -1,6 +1,6 @@
-import { formatUnitPrice, type Fuel, FUEL_NAMES, type Station, toThousandths } from '@petrol/contract';
+import { type Fuel, FUEL_NAMES, type Station, toThousandths } from '@petrol/contract';
 import { type Area, project, type Size } from './map-area';
-import { isStale, nearestFirst, priceOf, sortStations } from './stations';
+import { formatPrice, isStale, nearestFirst, priceOf, sortStations } from './stations';
 
 export type PriceBand = 'LOW' | 'MIDDLE' | 'HIGH' | 'NONE';
 
@@ -62,7 +62,7 @@ export function layOutPins(stations: Station[], { area, size, fuel, nowMs }: Vie
   const crowdedOut: Pin[] = [];
   const hasRoom = (pin: Pin): boolean => !pins.some((placed) => overlaps(pin, placed));
   for (const { price, ...place } of inView) {
-    const label = price ? formatUnitPrice(price.priceEurPerLitre) : 'No price';
+    const label = formatPrice(price);
     const stale = price !== undefined && isStale(price, nowMs);
     const pin: Pin = {
       ...place,

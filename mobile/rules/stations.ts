@@ -1,5 +1,6 @@
 import {
   distanceM,
+  formatUnitPrice,
   type Fuel,
   type FuelPrice,
   type Position,
@@ -10,6 +11,9 @@ import {
 
 export const priceOf = (station: Station, fuel: Fuel): FuelPrice | undefined =>
   station.prices.find((price) => price.fuel === fuel);
+
+export const formatPrice = (price: FuelPrice | undefined): string =>
+  price ? formatUnitPrice(price.priceEurPerLitre) : 'No price';
 
 export const brandOf = ({ brand }: Station): string => brand || 'Independent';
 

@@ -1,13 +1,13 @@
+import { distanceM, type Fuel, FUEL_NAMES, FUELS, type Position, type Station } from '@petrol/contract';
 import {
-  distanceM,
-  formatUnitPrice,
-  type Fuel,
-  FUEL_NAMES,
-  FUELS,
-  type Position,
-  type Station,
-} from '@petrol/contract';
-import { addressOf, formatAge, formatDistance, isStale, openStatusOf, priceOf } from '@/rules/stations';
+  addressOf,
+  formatAge,
+  formatDistance,
+  formatPrice,
+  isStale,
+  openStatusOf,
+  priceOf,
+} from '@/rules/stations';
 
 // The car's three screens as data. Android Auto's templates and the browser both draw from this, and it has
 // no way to express a payment or a text field.
@@ -56,9 +56,7 @@ const joined = (...parts: (string | false | null | undefined)[]): string => part
 
 function priceText(station: Station, fuel: Fuel, nowMs: number): string {
   const price = priceOf(station, fuel);
-  return price
-    ? `${formatUnitPrice(price.priceEurPerLitre)}${isStale(price, nowMs) ? ' (stale)' : ''}`
-    : 'No price';
+  return `${formatPrice(price)}${price && isStale(price, nowMs) ? ' (stale)' : ''}`;
 }
 
 const whereabouts = (station: Station, { driver, state }: CarData): string =>

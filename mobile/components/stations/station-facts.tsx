@@ -1,9 +1,9 @@
-import { formatUnitPrice, FUEL_NAMES, FUELS, type Station } from '@petrol/contract';
+import { FUEL_NAMES, FUELS, type Station } from '@petrol/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/use-now';
 import { summariseHours } from '@/rules/opening-hours';
-import { formatAge, priceOf } from '@/rules/stations';
+import { formatAge, formatPrice, priceOf } from '@/rules/stations';
 import { AppText } from '../app-text';
 import { Card } from '../card';
 import { CardTitle } from '../card-title';
@@ -23,7 +23,7 @@ export function PricesCard({ station }: { station: Station }): ReactElement {
             <FigureRow
               figure={
                 <AppText variant={price ? 'headline' : 'small'} colour={price ? 'text' : 'muted'}>
-                  {price ? formatUnitPrice(price.priceEurPerLitre) : 'No price'}
+                  {formatPrice(price)}
                 </AppText>
               }
             >

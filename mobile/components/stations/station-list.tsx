@@ -1,6 +1,5 @@
 import {
   distanceM,
-  formatUnitPrice,
   type Position,
   type Station,
   STATIONS_DEFAULT_LIMIT,
@@ -11,7 +10,15 @@ import { StyleSheet, View } from 'react-native';
 import { useFuel } from '@/hooks/use-fuel';
 import { useNow } from '@/hooks/use-now';
 import type { StationBrowser } from '@/hooks/use-station-browser';
-import { brandOf, formatAge, formatDistance, priceOf, sortMatches, sortStations } from '@/rules/stations';
+import {
+  brandOf,
+  formatAge,
+  formatDistance,
+  formatPrice,
+  priceOf,
+  sortMatches,
+  sortStations,
+} from '@/rules/stations';
 import { SPACE } from '@/theme';
 import { AppText } from '../app-text';
 import { CardButton, CardList } from '../card-list';
@@ -36,7 +43,7 @@ function StationRow({ station, driver, offline, nowMs, onPress }: RowProps): Rea
       <FigureRow
         figure={
           <AppText variant={price ? 'title' : 'small'} colour={price ? 'text' : 'muted'}>
-            {price ? formatUnitPrice(price.priceEurPerLitre) : 'No price'}
+            {formatPrice(price)}
           </AppText>
         }
       >
