@@ -1,12 +1,11 @@
 import { parseMail } from '@petrol/stand-ins';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { type Driver, PASSWORD } from '../support/driver';
-import { HOUR, MINUTE } from '../support/refuel-scene';
+import { DAY, MINUTE } from '../support/refuel-scene';
 import { readTables } from '../support/tables';
 import { until } from '../support/wait';
 import { ON_POSTGRES, startWorld, type World } from '../support/world';
 
-const DAY = 24 * HOUR;
 const NEW_PASSWORD = 'another long password';
 
 let world: World;

@@ -1,11 +1,9 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { MANUAL } from '@petrol/stand-ins';
+import { MINUTE, SECOND } from '../support/refuel-scene';
 import { readTables } from '../support/tables';
 import { until } from '../support/wait';
 import { startWorld } from '../support/world';
-
-const SECOND = 1000;
-const MINUTE = 60 * SECOND;
 
 let world;
 beforeAll(async () => {

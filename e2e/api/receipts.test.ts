@@ -1,11 +1,10 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { parseMail } from '@petrol/stand-ins';
+import { HOUR } from '../support/refuel-scene';
 import { SELLER } from '../support/site';
 import { readTables } from '../support/tables';
 import { until } from '../support/wait';
 import { startWorld } from '../support/world';
-
-const HOUR = 3_600_000;
 
 let world;
 beforeAll(async () => {
